@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import * as field from '../fields';
+import { limits } from '../limits';
+
+/** How a position was found, from best to worst. `device` is "I'm here now". */
+export const precision = z.enum(['device', 'cep', 'street', 'district', 'prefix', 'city']);
+export type Precision = z.input<typeof precision>;
+
+const located = z.object({ lat: z.number(), lng: z.number(), precision });
+
+export const address = z.object({
+  id: z.string(),
+  userId: z.string(),
+  label: z.string(),
+  cep: z.string().nullable(),
+  street: z.string(),
+  number: z.string(),
+  district: z.string(),
+  city: z.string(),
+  state: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  precision: precision.nullable(),
+});
+export type Address = z.input<typeof address>;
+
+const addressInput = z.object({
+  label: field.line(),
+  cep: field.cep.nullish(),
+  street: field.line(limits.addressLine),
+  number: field.text(limits.name).optional(),
+  district: field.text(limits.name).optional(),
+  city: field.line(),
+  state: field.state,
+  lat: field.latitude.nullish(),
+  lng: field.longitude.nullish(),
+  precision: precision.nullish(),
+  active: z.boolean().optional(),
+});
+
+export const addressEndpoints = defineEndpoints({
+  lookUpCep: {
+    method: 'POST',
+    path: '/addresses/lookup',
+    access: 'anyone',
+    summary: 'Fill in an address from its CEP',
+    input: z.object({ cep: field.cep }),
+    output: located.extend({
+      cep: z.string(),
+      street: z.string(),
+      district: z.string(),
+      city: z.string(),
+      state: z.string(),
+    }),
+  },
+  geocode: {
+    method: 'POST',
+    path: '/geocode',
+    access: 'anyone',
+    summary: 'Find the position of a street in a city',
+    input: z.object({
+      street: field.text(limits.addressLine),
+      city: field.line(),
+      state: field.state.optional(),
+    }),
+    output: located,
+  },
+  listAddresses: {
+    method: 'GET',
+    path: '/addresses',
+    access: 'signedIn',
+    summary: 'List my addresses',
+    output: field.pageOf(address),
+  },
+  createAddress: {
+    method: 'POST',
+    path: '/addresses',
+    access: 'signedIn',
+    creates: true,
+    summary: 'Save an address',
+    input: addressInput,
+    output: address,
+    errors: ['ADDRESS_WITHOUT_POSITION', 'LIMIT_REACHED'],
+  },
+  updateAddress: {
+    method: 'PATCH',
+    path: '/addresses/:id',
+    access: 'holder',
+    summary: 'Edit an address, or make it the active one',
+    input: addressInput.partial(),
+    output: address,
+    errors: ['ADDRESS_WITHOUT_POSITION'],
+  },
+  deleteAddress: {
+    method: 'DELETE',
+    path: '/addresses/:id',
+    access: 'holder',
+    summary: 'Delete an address',
+  },
+});

@@ -1,0 +1,5 @@
+/** The eight digits of a CEP as people type it (`01.310-100`), or nothing when it is not one. */
+export function parseCep(typed: string): string | undefined {
+  const digits = typed.replace(/[\s.\-\u2010-\u2015]/g, '');
+  return /^\d{8}$/.test(digits) ? digits : undefined;
+}
