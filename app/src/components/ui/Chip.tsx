@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { haptics } from './haptics';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { makeStyles, useTheme } from './ThemeProvider';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  onPress: () => void;
+  label?: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  selected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function Chip({
+  title,
+  onPress,
+  label = title,
+  icon,
+  trailingIcon,
+  selected,
+  role = selected === undefined ? 'button' : 'radio',
+  disabled,
+  testID,
+}: Props) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const enabledInk = selected ? colors.onLink : colors.text;
+  const ink = disabled ? colors.quiet : enabledInk;
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={role === 'button' ? undefined : !!selected}
+      disabled={disabled}
+      onPress={() => {
+        haptics.select();
+        onPress();
+      }}
+      style={styles.target}
+      testID={testID}
+    >
+      <View style={[styles.pill, selected && styles.selected, disabled && styles.disabled]}>
+        {icon && <Icon name={icon} size={16} color={selected || disabled ? ink : colors.link} />}
+        <Text variant="captionStrong" color={ink}>
+          {title}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={ink} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.full },
+  pill: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: space.xxs,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.link, borderColor: colors.link },
+  disabled: { backgroundColor: colors.sunken, borderColor: colors.sunken, opacity: 0.7 },
+}));

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, type Tone } from '../../utils/theme';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: { title: string; onPress: () => void; icon?: IconName; loading?: boolean };
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, tone = 'brand', action, children }: Props) {
+  const { background } = useTheme().tones[tone];
+  return (
+    <Stack gap="lg" align="center" justify="center" style={styles.frame}>
+      <View style={styles.circle}>
+        <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: background }]} />
+        <IconTile round icon={icon} tone={tone} size={88} />
+      </View>
+      <Stack gap="xs" style={styles.words}>
+        <Text heading variant="heading" align="center">
+          {title}
+        </Text>
+        {!!message && (
+          <Text tone="secondary" align="center">
+            {message}
+          </Text>
+        )}
+      </Stack>
+      {action && <Button style={styles.action} {...action} />}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, paddingVertical: space.xxl, paddingHorizontal: space.sm },
+  circle: { width: 120, height: 120, alignItems: 'center', justifyContent: 'center' },
+  halo: { borderRadius: radius.full, opacity: 0.45 },
+  words: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 180 },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../utils/theme';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  action?: { title: string; onPress: () => void; icon?: IconName; label?: string };
+}
+
+export function SectionHeader({ title, subtitle, action }: Props) {
+  return (
+    <Row>
+      <Stack flex gap="none">
+        <Text heading variant="heading">
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {action && <Button variant="ghost" size="sm" style={styles.action} {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ action: { marginRight: -space.sm, maxWidth: '50%' } });

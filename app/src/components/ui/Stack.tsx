@@ -1,0 +1,39 @@
+import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { space, type Space } from '../../utils/theme';
+
+interface Props extends ViewProps {
+  gap?: Space;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  flex?: boolean;
+}
+
+export function Stack({ gap = 'sm', align, justify, flex, style, ...rest }: Props) {
+  return (
+    <View
+      style={[
+        { gap: space[gap], alignItems: align, justifyContent: justify },
+        flex && { flex: 1 },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export function Row({
+  gap = 'xs',
+  align = 'center',
+  wrap,
+  style,
+  ...rest
+}: Props & { wrap?: boolean }) {
+  return (
+    <Stack
+      gap={gap}
+      align={align}
+      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+      {...rest}
+    />
+  );
+}

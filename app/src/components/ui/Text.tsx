@@ -1,0 +1,56 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { Theme, Tone } from '../../utils/theme';
+import { useTheme } from './ThemeProvider';
+
+export type TextTone = Tone | 'default' | 'secondary' | 'quiet' | 'link' | 'onFill';
+
+export function inkOf({ colors, tones }: Theme, tone: TextTone) {
+  switch (tone) {
+    case 'default':
+      return colors.text;
+    case 'danger':
+      return colors.dangerText;
+    case 'secondary':
+    case 'quiet':
+    case 'link':
+    case 'onFill':
+      return colors[tone];
+    default:
+      return tones[tone].text;
+  }
+}
+
+interface Props extends TextProps {
+  variant?: keyof Theme['type'];
+  tone?: TextTone;
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+  heading?: boolean;
+  /** Takes the room left in a row, and wraps inside it. */
+  flex?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  color,
+  align,
+  heading,
+  flex,
+  style,
+  ...rest
+}: Props) {
+  const theme = useTheme();
+  return (
+    <NativeText
+      role={heading ? 'heading' : undefined}
+      style={[
+        theme.type[variant],
+        { color: color ?? inkOf(theme, tone), textAlign: align },
+        flex ? { flex: 1 } : { flexShrink: 1 },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
