@@ -1,0 +1,18 @@
+import type { Stage } from '../server/stage';
+import { signInPeople, type SeedStep } from './cast';
+import { seedHost, seedVenues } from './venues';
+
+const steps: SeedStep[] = [
+  // In order: a step may build on what the earlier ones made.
+  seedHost,
+];
+
+export async function seed(stage: Stage) {
+  const people = await signInPeople(stage);
+  const cast = { ...people, venues: await seedVenues(stage, people.owner) };
+  for (const step of steps) {
+    await step(stage, cast);
+    // A step may move the clock to write history.
+    stage.clock.reset();
+  }
+}
