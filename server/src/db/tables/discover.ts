@@ -1,0 +1,3 @@
+export interface DiscoverTables {
+  favourites: { userId: string; venueId: string; createdAt: Date };
+}
