@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { limits } from '@partiu/contract';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Services } from '../context';
+import { modules } from '../modules';
+import { refuse } from '../refusal';
+import { sendError } from './errors';
+import { serveHealth } from './health';
+import { serveOpenApi } from './openApi';
+import { serveEndpoints } from './serveEndpoints';
+
+/** The HTTP side, built but not yet listening. */
+export async function buildHttp(
+  services: Services,
+  log: FastifyBaseLogger,
+): Promise<FastifyInstance> {
+  const http = Fastify({
+    loggerInstance: log,
+    // Fastify's own lines hold the client's address and the query, which is where a person stands.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: services.settings.trustProxy,
+    bodyLimit: limits.bodyBytes,
+    requestTimeout: 120_000,
+    frameworkErrors: sendError,
+  });
+  http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendError).setNotFoundHandler(() => refuse('NOT_FOUND'));
+
+  http.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
+  http.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    log.info({
+      method,
+      route: routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+
+  await http.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  // Any origin may call: sessions are bearer tokens, which a browser never adds by itself.
+  await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await http.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, parts: 5 } });
+
+  await serveOpenApi(http, services.settings);
+  serveHealth(http, services.db);
+  serveEndpoints(http, services);
+  for (const module of modules) module.routes?.(http, services);
+  return http;
+}

@@ -1,0 +1,40 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { NoResultError } from 'kysely';
+import { Refusal } from '../refusal';
+
+// PostgreSQL's classes for lost connections, conflicts, exhausted resources, lock waits, timeouts
+// and shutdowns; then the socket's own errors. pg reports some of these by message alone.
+const PASSING_CODE =
+  /^(08|40|53|55P03|57|25P03|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)/;
+const PASSING_MESSAGE =
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
+
+/** The one place where anything thrown becomes an answer. */
+export function toRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error instanceof NoResultError || error.validationContext === 'params')
+    return new Refusal('NOT_FOUND');
+  if (error.validation) {
+    const problems = error.validation
+      .slice(0, 5)
+      .map(({ instancePath, message }) => `${instancePath.slice(1) || 'body'}: ${message}`);
+    return new Refusal('INVALID_INPUT', { message: problems.join('; ') });
+  }
+  if (error.statusCode === 413) return new Refusal('TOO_LARGE');
+  if (error.statusCode && error.statusCode < 500)
+    return new Refusal('INVALID_INPUT', { message: error.message });
+  const willPass = PASSING_CODE.test(error.code ?? '') || PASSING_MESSAGE.test(error.message);
+  return new Refusal(willPass ? 'UNAVAILABLE' : 'INTERNAL');
+}
+
+export function sendError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, body } = toRefusal(error);
+  if (status >= 500 && !(error instanceof Refusal))
+    request.log.error({ err: error }, 'request failed');
+  if (status === 503) reply.header('retry-after', 2);
+  reply.code(status).send(body);
+}

@@ -1,0 +1,57 @@
+import { endpoints, type Endpoint, type EndpointName } from '@partiu/contract';
+import type { FastifyInstance } from 'fastify';
+import type { Caller, Services } from '../context';
+import { modules } from '../modules';
+import { Refusal } from '../refusal';
+import { createGate } from './gate';
+import { ignoreTypeOfEmptyBody, inputPreparer, readUpload } from './input';
+import { routeSchema, successStatus } from './openApi';
+import { createLoadLimit } from './overload';
+import { runEndpoint } from './runEndpoint';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller?: Caller;
+  }
+}
+
+/** Turns each endpoint of the contract, with its handler, into a route. */
+export function serveEndpoints(http: FastifyInstance, services: Services): void {
+  const admit = createGate(services);
+  const takeRequest = createLoadLimit(1000);
+  const takeUpload = createLoadLimit(16);
+  http.decorateRequest('caller', undefined);
+
+  for (const [key, handler] of modules.flatMap((module) => Object.entries(module.handlers))) {
+    const name = key as EndpointName;
+    const endpoint: Endpoint = endpoints[name];
+    const prepareInput = inputPreparer(endpoint);
+
+    http.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: routeSchema(name, endpoint),
+      async onRequest(request, reply) {
+        takeRequest(reply);
+        request.caller = await admit(name, request, reply);
+        if (endpoint.upload) takeUpload(reply);
+        ignoreTypeOfEmptyBody(request);
+      },
+      preValidation: async (request) => prepareInput(request),
+      async handler(request, reply) {
+        const input = endpoint.input && (endpoint.method === 'GET' ? request.query : request.body);
+        const upload = endpoint.upload && { file: await readUpload(request) };
+        const result = await runEndpoint(services, {
+          endpoint,
+          handler,
+          args: Object.assign({}, input, upload, request.params),
+          user: request.caller,
+          idempotencyKey: request.headers['idempotency-key']?.toString(),
+        });
+        if (result instanceof Refusal) throw result;
+        reply.code(successStatus(endpoint)).header('cache-control', 'no-store');
+        return reply.send(result);
+      },
+    });
+  }
+}

@@ -1,0 +1,16 @@
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+
+export interface JobQueue {
+  /** `db` is the caller's transaction, so the jobs exist exactly if it commits. */
+  add(db: Db, jobs: { task: string; payloads: object[]; urgent: boolean }): Promise<void>;
+}
+
+export const postgresQueue: JobQueue = {
+  async add(db, { task, payloads, urgent }) {
+    await sql`
+      select from json_array_elements(${JSON.stringify(payloads)}) as payload,
+        graphile_worker.add_job(${task}, payload, priority => ${urgent ? -1 : 0})
+    `.execute(db);
+  },
+};

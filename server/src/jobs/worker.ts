@@ -1,0 +1,46 @@
+import { Logger as WorkerLogger, run, runMigrations, type TaskList } from 'graphile-worker';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { createDb } from '../db/database';
+import { openPool } from '../db/pool';
+import { lockName } from '../db/transaction';
+
+const levels = { error: 'warn', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+const loggerOver = (log: Logger) =>
+  new WorkerLogger(() => (level, message) => log[levels[level]](message));
+
+/** Creates or upgrades the queue's own tables, one process at a time. */
+export const migrateQueue = (pgPool: Pool, log: Logger) =>
+  createDb(pgPool)
+    .transaction()
+    .execute(async (db) => {
+      await lockName(db, 'migrate queue');
+      await runMigrations({ pgPool, logger: loggerOver(log) });
+    });
+
+/** Works the queue, on connections of its own so that a backlog takes none from requests. */
+export async function startWorker(databaseUrl: string, taskList: TaskList, log: Logger) {
+  const pgPool = openPool(databaseUrl, { max: 4 });
+  const runner = await run({
+    pgPool,
+    taskList,
+    concurrency: 4,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    logger: loggerOver(log),
+  });
+
+  return {
+    /** The queue alone would leave a killed process's jobs locked for four hours. */
+    async releaseAbandonedJobs() {
+      await pgPool.query(`
+        select graphile_worker.force_unlock_workers(array_agg(locked_by))
+        from graphile_worker.jobs where locked_at < now() - interval '2 minutes' having count(*) > 0
+      `);
+    },
+    async stop() {
+      await runner.stop();
+      await pgPool.end();
+    },
+  };
+}

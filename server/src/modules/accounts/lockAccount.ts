@@ -1,0 +1,16 @@
+import type { Db } from '../../db/database';
+import { refuse } from '../../refusal';
+
+/**
+ * The first lock of every signed-in write. It settles all races of an account with itself: double
+ * scans, double spending, repeated keys, and a write against the account's deletion.
+ */
+export async function lockAccount(db: Db, userId: string): Promise<void> {
+  const account = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!account) refuse('UNAUTHENTICATED');
+}
