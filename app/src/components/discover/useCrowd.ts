@@ -1,0 +1,24 @@
+import { crowdAgeMinutes, type VenueSummary } from '@partiu/contract';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { crowdLooks } from './looks';
+
+export type CrowdReport = Pick<VenueSummary, 'crowd' | 'crowdUpdatedAt'>;
+
+/** How to show a crowd level. It ages on screen, and has no `level` once it is too old to trust. */
+export function useCrowd({ crowd, crowdUpdatedAt }: CrowdReport) {
+  const { t } = useTranslation();
+  const minutes = crowdAgeMinutes(crowdUpdatedAt, useNow());
+  return minutes === undefined
+    ? ({
+        icon: 'time-outline',
+        tone: 'neutral',
+        level: undefined,
+        age: t('discover.crowd.stale'),
+      } as const)
+    : {
+        ...crowdLooks[crowd],
+        level: t(`discover.crowd.${crowd}`),
+        age: t('discover.crowd.updated', { minutes }),
+      };
+}
