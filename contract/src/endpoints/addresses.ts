@@ -3,11 +3,16 @@ import { defineEndpoints } from '../endpoint';
 import * as field from '../fields';
 import { limits } from '../limits';
 
-/** How a position was found, from best to worst. `device` is "I'm here now". */
+/** How a position was found, from best to worst. `device` is "I'm here now" or pasted. */
 export const precision = z.enum(['device', 'cep', 'street', 'district', 'prefix', 'city']);
 export type Precision = z.input<typeof precision>;
 
-const located = z.object({ lat: z.number(), lng: z.number(), precision });
+/** Whether a position is of an area rather than of a street, so that distances from it show a "~". */
+export const isApproximate = (found: Precision | null | undefined) =>
+  found === 'district' || found === 'prefix' || found === 'city';
+
+const city = z.object({ city: z.string(), state: z.string() });
+const located = city.extend({ lat: z.number(), lng: z.number(), precision });
 
 export const address = z.object({
   id: z.string(),
@@ -25,7 +30,7 @@ export const address = z.object({
 });
 export type Address = z.input<typeof address>;
 
-const addressInput = z.object({
+export const addressInput = z.object({
   label: field.line(),
   cep: field.cep.nullish(),
   street: field.line(limits.addressLine),
@@ -33,9 +38,11 @@ const addressInput = z.object({
   district: field.text(limits.name).optional(),
   city: field.line(),
   state: field.state,
+  /** Left out, the server finds the position. `null` saves the address without one. */
   lat: field.latitude.nullish(),
   lng: field.longitude.nullish(),
   precision: precision.nullish(),
+  /** Left out, a new address becomes active if none is and it is known better than to the city. */
   active: z.boolean().optional(),
 });
 
@@ -50,8 +57,6 @@ export const addressEndpoints = defineEndpoints({
       cep: z.string(),
       street: z.string(),
       district: z.string(),
-      city: z.string(),
-      state: z.string(),
     }),
   },
   geocode: {
@@ -60,11 +65,25 @@ export const addressEndpoints = defineEndpoints({
     access: 'anyone',
     summary: 'Find the position of a street in a city',
     input: z.object({
-      street: field.text(limits.addressLine),
+      street: field.text(limits.addressLine).default(''),
       city: field.line(),
       state: field.state.optional(),
+      district: field.text(limits.name).optional(),
+      cep: field.cep.optional(),
     }),
     output: located,
+  },
+  suggestCities: {
+    method: 'GET',
+    path: '/cities',
+    access: 'anyone',
+    summary: 'Suggest municipalities for a half-typed name',
+    input: z.object({
+      q: field.text(limits.search),
+      state: field.state.optional(),
+      cep: field.cep.optional(),
+    }),
+    output: field.pageOf(city),
   },
   listAddresses: {
     method: 'GET',
