@@ -1,0 +1,3 @@
+export { PagedList, usePagedList } from './PagedList';
+export { QueryView } from './QueryView';
+export { usePullToRefresh } from './usePullToRefresh';

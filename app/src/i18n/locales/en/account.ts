@@ -1,0 +1,3 @@
+import type { account as portuguese } from '../pt-BR/account';
+
+export const account: typeof portuguese = {};

@@ -1,0 +1,3 @@
+import type { reservations as portuguese } from '../pt-BR/reservations';
+
+export const reservations: typeof portuguese = {};

@@ -1,0 +1,3 @@
+import type { venues as portuguese } from '../pt-BR/venues';
+
+export const venues: typeof portuguese = {};

@@ -1,0 +1,40 @@
+import type { z } from 'zod';
+import { i18n } from '.';
+import { asFailure } from '../services/api';
+
+/** What to tell a person about a failed call. A code from a newer server gets the general sentence. */
+export const failureSentence = (error: unknown) =>
+  i18n.t([`errors.codes.${asFailure(error).code}`, 'errors.codes.UNKNOWN']);
+
+const isEmpty = (input: unknown) => input == null || input === '' || Number.isNaN(input);
+
+/** What to show under a field that a schema of the contract turned down. */
+export function issueSentence(issue: z.core.$ZodRawIssue) {
+  const { t } = i18n;
+  if (isEmpty(issue.input)) return t('errors.fields.required');
+
+  switch (issue.code) {
+    case 'too_big': {
+      const limit = Number(issue.maximum);
+      if (issue.origin === 'string') return t('errors.fields.tooLong', { limit });
+      return t(issue.origin === 'array' ? 'errors.fields.tooMany' : 'errors.fields.tooBig', {
+        limit,
+      });
+    }
+    case 'too_small': {
+      const limit = Number(issue.minimum);
+      if (issue.origin === 'string') return t('errors.fields.tooShort', { limit });
+      return t(issue.origin === 'array' ? 'errors.fields.tooFew' : 'errors.fields.tooSmall', {
+        limit,
+      });
+    }
+    case 'invalid_format': {
+      const name = (['email', 'phone', 'cep', 'state'] as const).find(
+        (known) => known === issue.path?.at(-1),
+      );
+      return t(`errors.fields.${name ?? 'invalid'}`);
+    }
+    default:
+      return t('errors.fields.invalid');
+  }
+}

@@ -1,0 +1,3 @@
+export { pagedRead, read, write } from './builders';
+export { api } from './client';
+export { asFailure, type Failure } from './failure';
