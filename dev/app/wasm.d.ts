@@ -1,0 +1,5 @@
+declare module '*.wasm' {
+  /** Where Metro serves the file. */
+  const url: string;
+  export default url;
+}
