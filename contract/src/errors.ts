@@ -18,6 +18,7 @@ export const refusals = {
   ADDRESS_WITHOUT_POSITION: [409, 'An address without coordinates cannot be active.'],
 
   VENUE_SUSPENDED: [403, 'This venue is suspended.'],
+  ALREADY_OWNER: [409, 'The owner needs no invitation.'],
   PHOTO_UNREADABLE: [400, 'The file is not a JPEG, PNG or WebP picture.'],
 
   SLOT_FULL: [409, 'That slot is full.'],
@@ -32,6 +33,7 @@ export const refusals = {
   LIST_FULL: [409, 'The list is full.'],
   LIST_CLOSED: [409, 'The list is closed.'],
   EVENT_CANCELLED: [409, 'The event was cancelled.'],
+  EVENT_OVER: [409, 'The event is over.'],
   EVENT_IN_PAST: [400, 'An event cannot be set to a time that is over.'],
   CAPACITY_BELOW_LIST: [409, 'The capacity cannot be lower than the number of people on the list.'],
 
@@ -42,6 +44,7 @@ export const refusals = {
     409,
     'Check-in runs from 2 hours before the event to 6 hours after it starts.',
   ],
+  CHECK_IN_CLOSED: [409, 'A venue takes check-ins only while it is published.'],
   OWN_VENUE: [403, 'You cannot do that where you work.'],
   CHALLENGE_PAYS_TOO_MUCH: [
     400,

@@ -5,8 +5,10 @@ export const links = {
   reservation: (id: string) => `reservations/${id}`,
   redemption: (id: string) => `redemptions/${id}`,
   rewards: () => 'rewards',
+  pointsHistory: () => 'points',
   reserve: (table: { venueId: string; date: string; slot: string; partySize: number }) =>
     `venues/${table.venueId}/reserve?date=${table.date}&slot=${encodeURIComponent(table.slot)}&partySize=${table.partySize}`,
+  myVenue: (venueId: string) => `manage/venue?venueId=${venueId}`,
   requests: (venueId: string) => `manage/requests?venueId=${venueId}`,
   dayBook: (venueId: string, date: string) => `manage/day-book?venueId=${venueId}&date=${date}`,
 };

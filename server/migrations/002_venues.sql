@@ -4,9 +4,11 @@ create table photos (
   "full" bytea not null,
   card bytea not null,
   thumb bytea not null,
+  check_use_at timestamptz(3), -- when to see whether anything still shows it
   created_at timestamptz(3) not null
 );
 create index on photos (uploader_id);
+create index on photos (check_use_at);
 
 create table venues (
   id uuid primary key default new_id(),

@@ -93,6 +93,9 @@ const venueInput = z.object({
   autoApproveUpTo: field.count(0, limits.partySize).nullish(),
 });
 
+const heldPlaces = z.object({ reservations: z.number(), listPlaces: z.number() });
+export type HeldPlaces = z.input<typeof heldPlaces>;
+
 const staffMember = z.object({
   id: z.string(),
   name: z.string(),
@@ -124,11 +127,16 @@ export const venueEndpoints = defineEndpoints({
     access: 'staff',
     summary: 'Edit a venue. A host may set only the crowd',
     input: venueInput.extend({ published: z.boolean(), crowd }).partial(),
-    /** `affected` counts what guests keep although the venue no longer offers it. */
-    output: venue.extend({
-      affected: z.object({ reservations: z.number(), listPlaces: z.number() }),
-    }),
+    /** `affected` counts what guests keep although, after this edit, the venue no longer offers it. */
+    output: venue.extend({ affected: heldPlaces }),
     errors: ['VENUE_SUSPENDED'],
+  },
+  countHeldPlaces: {
+    method: 'GET',
+    path: '/venues/:id/held-places',
+    access: 'owner',
+    summary: 'Count the future tables and places on lists that guests hold',
+    output: heldPlaces,
   },
   uploadPhoto: {
     method: 'POST',
@@ -155,7 +163,7 @@ export const venueEndpoints = defineEndpoints({
     summary: 'Invite a host by e-mail',
     input: z.object({ email: field.email, name: field.text(limits.name).optional() }),
     output: staffMember,
-    errors: ['LIMIT_REACHED'],
+    errors: ['LIMIT_REACHED', 'ALREADY_OWNER'],
   },
   removeStaff: { method: 'DELETE', path: '/staff/:id', access: 'owner', summary: 'Remove a host' },
   leaveStaff: {

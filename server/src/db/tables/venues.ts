@@ -2,10 +2,12 @@ import type { Category, Crowd, Hours, Notification, PhotoSize, VenueRole } from 
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface VenueTables {
-  photos: { id: Generated<string>; uploaderId: string; createdAt: Date } & Record<
-    PhotoSize,
-    Uint8Array
-  >;
+  photos: {
+    id: Generated<string>;
+    uploaderId: string;
+    checkUseAt: Date | null;
+    createdAt: Date;
+  } & Record<PhotoSize, Uint8Array>;
   venues: {
     id: Generated<string>;
     managerId: string | null;
