@@ -40,47 +40,40 @@ export function useCelebration() {
 }
 
 export function CelebrationOverlay() {
-  const styles = useStyles();
   const cheer = useMessage();
+  return cheer && <Celebration cheer={cheer} />;
+}
+
+function Celebration({ cheer }: { cheer: Cheer }) {
+  const { title, message, icon = 'checkmark-circle', tone = 'success' } = cheer;
+  const styles = useStyles();
   const still = useReducedMotion();
-  if (!cheer) return null;
+  const progress = useBriefAppearance(cheer, LIFETIME);
+  const dim = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const pop = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
     <View style={[StyleSheet.absoluteFill, styles.stage]}>
-      {!!cheer.title && <CheerCard cheer={cheer} />}
+      {!!title && <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, dim]} />}
       {!still && (
         <View aria-hidden style={styles.burst}>
           <LottieView autoPlay loop={false} source={confetti} style={BURST} webStyle={BURST} />
         </View>
       )}
-    </View>
-  );
-}
-
-function CheerCard({ cheer }: { cheer: Cheer }) {
-  const { title, message, icon = 'checkmark', tone = 'success' } = cheer;
-  const styles = useStyles();
-  const progress = useBriefAppearance(cheer, LIFETIME);
-  const dim = useAnimatedStyle(() => ({ opacity: progress.get() * 0.6 }));
-  const pop = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ scale: 0.85 + progress.get() * 0.15 }],
-  }));
-  useAnnouncement([title, message].filter(Boolean).join('. '));
-  return (
-    <>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, dim]} />
-      <Animated.View role="status" style={[styles.card, pop]}>
-        <IconTile round icon={icon} tone={tone} size={80} />
-        <Text variant="title" align="center">
-          {title}
-        </Text>
-        {!!message && (
-          <Text tone="secondary" align="center">
-            {message}
+      {!!title && (
+        <Animated.View role="status" style={[styles.card, pop]}>
+          <IconTile round icon={icon} tone={tone} size={80} />
+          <Text variant="title" align="center">
+            {title}
           </Text>
-        )}
-      </Animated.View>
-    </>
+          {!!message && (
+            <Text tone="secondary" align="center">
+              {message}
+            </Text>
+          )}
+        </Animated.View>
+      )}
+    </View>
   );
 }
 

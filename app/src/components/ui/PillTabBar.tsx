@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 import { tabBarLift } from './useTabBarClearance';
 
 const MAX_WIDTH = 480;
-const PADDING = 10;
+const PADDING = 8;
 const PILL = { width: 64, height: 38, top: 9 };
 
 export function PillTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
@@ -20,7 +20,7 @@ export function PillTabBar({ state, descriptors, navigation, insets }: BottomTab
   const styles = useStyles();
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - space.md * 2);
   const slot = (width - PADDING * 2) / state.routes.length;
-  const pillWidth = Math.min(PILL.width, slot - space.xs);
+  const pillWidth = Math.min(PILL.width, slot - space.sm);
   const pillLeft = PADDING + slot * state.index + (slot - pillWidth) / 2;
   const slide = useAnimatedStyle(() => ({
     transform: [

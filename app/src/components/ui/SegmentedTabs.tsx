@@ -50,7 +50,7 @@ export function SegmentedTabs<Value extends string | number>({
   );
 }
 
-const useStyles = makeStyles(({ colors, dark, radius, shadows, space }) => ({
+const useStyles = makeStyles(({ colors, radius, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -62,8 +62,8 @@ const useStyles = makeStyles(({ colors, dark, radius, shadows, space }) => ({
   segment: {
     minHeight: 40,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.sm,
   },
-  selected: { backgroundColor: dark ? colors.edge : colors.card, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.thumb, boxShadow: shadows.card },
 }));

@@ -14,6 +14,8 @@ export function SheetHandle() {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   ground: {
+    // Runs on below the sheet, so that no gap shows while it resizes or the keyboard moves.
+    bottom: -400,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.card,

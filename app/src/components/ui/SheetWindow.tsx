@@ -1,7 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type AccessibilityRole,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -72,6 +78,8 @@ function MountedSheet({ open, onClose, title, subtitle, overlay, children }: Pro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // A browser drops a modal's `role` while another covers it; this older prop stays.
+      accessibilityRole={'dialog' as AccessibilityRole}
       aria-label={title}
       onRequestClose={askToClose}
     >
@@ -93,6 +101,9 @@ function MountedSheet({ open, onClose, title, subtitle, overlay, children }: Pro
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
+              // Leaves the frame unclipped: focus would scroll a clipped one out of place.
+              detached
+              enableOverDrag={false}
               enablePanDownToClose
               topInset={insets.top + space.xl}
               animatedIndex={position}

@@ -59,6 +59,8 @@ export function TextField({
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
+          // iOS lifts a multiline field above the keyboard only if the field does not scroll itself.
+          scrollEnabled={!input.multiline}
           {...input}
           {...inputProps}
           style={[styles.input, input.multiline && styles.multiline]}
@@ -108,5 +110,5 @@ const useStyles = makeStyles(({ colors, radius, space, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, maxHeight: 220, paddingVertical: 14, textAlignVertical: 'top' },
+  multiline: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },
 }));
