@@ -25,6 +25,7 @@ create unique index reservations_one_a_day on reservations (user_id, venue_id, d
   where status in ('pending', 'approved');
 create index on reservations (user_id, starts_at, id);
 create index on reservations (venue_id, date);
+create index on reservations (venue_id, starts_at, id);
 create index on reservations (venue_id, starts_at, id) where status = 'pending';
 create index on reservations (starts_at) where status = 'pending';
 create index on reservations (remind_at) where remind_at is not null;
@@ -47,9 +48,11 @@ create table waitlist_entries (
   date date,
   slot text,
   party_size integer,
+  starts_at timestamptz(3), -- the slot's; an event's may move, so it is read from the event
   created_at timestamptz(3) not null,
   check ((event_id is null) = (date is not null and slot is not null and party_size is not null)),
   unique (event_id, user_id),
   unique (venue_id, date, slot, user_id)
 );
 create index on waitlist_entries (user_id);
+create index on waitlist_entries (starts_at);

@@ -6,8 +6,10 @@ import { attendance, reservationCore, reservationStatus, tableInput } from './re
 
 /** A reservation as the venue's staff see it. */
 const booking = reservationCore.extend({
+  /** The display name, or the name that staff took down. Empty once the account is deleted. */
   guestName: z.string(),
   source: z.enum(['app', 'phone', 'walk_in']),
+  /** Earlier nights here on which the guest arrived for a table or checked in. */
   pastVisits: z.number(),
   pastNoShows: z.number(),
 });
@@ -22,40 +24,14 @@ const dayBook = field.pageOf(booking).extend({
       slot: z.string(),
       startsAt: field.instant,
       booked: z.number(),
+      /** Closed to the app. Staff can still book it. */
       closed: z.boolean(),
+      /** False for a slot that is listed only because it still has reservations. */
+      offered: z.boolean(),
     }),
   ),
 });
 export type DayBook = z.input<typeof dayBook>;
-
-const tonight = z.object({
-  date: z.string(),
-  covers: z.number(),
-  tables: z.number(),
-  arrivedTables: z.number(),
-  waitingRequests: z.number(),
-  checkIns: z.number(),
-  events: z.array(
-    z.object({
-      id: z.string(),
-      name: z.string(),
-      localStartsAt: z.string(),
-      confirmedCount: z.number(),
-      capacity: z.number().nullable(),
-    }),
-  ),
-});
-export type Tonight = z.input<typeof tonight>;
-
-const weekFigures = z.object({
-  firstDate: z.string(),
-  requests: z.number(),
-  medianAnswerMinutes: z.number().nullable(),
-  noShows: z.number(),
-  checkIns: z.number(),
-  returningGuests: z.number(),
-});
-export type WeekFigures = z.input<typeof weekFigures>;
 
 export const floorEndpoints = defineEndpoints({
   listBookings: {
@@ -119,19 +95,5 @@ export const floorEndpoints = defineEndpoints({
     input: z.object({ date: field.date, slot: field.clockTime.optional(), closed: z.boolean() }),
     output: dayBook,
     errors: ['DATE_OUT_OF_RANGE', 'SLOT_NOT_OFFERED'],
-  },
-  getTonight: {
-    method: 'GET',
-    path: '/venues/:id/tonight',
-    access: 'staff',
-    summary: "Tonight's figures",
-    output: tonight,
-  },
-  listWeekFigures: {
-    method: 'GET',
-    path: '/venues/:id/weeks',
-    access: 'owner',
-    summary: 'Figures for each of the last weeks, oldest first',
-    output: field.pageOf(weekFigures),
   },
 });

@@ -1,4 +1,4 @@
-import { accountEndpoints } from './accounts';
+import { accountEndpoints, ownDataEndpoints } from './accounts';
 import { addressEndpoints } from './addresses';
 import { checkInEndpoints } from './checkIns';
 import { discoverEndpoints } from './discover';
@@ -10,6 +10,7 @@ import { notificationEndpoints } from './notifications';
 import { reservationEndpoints } from './reservations';
 import { reviewEndpoints } from './reviews';
 import { rewardEndpoints } from './rewards';
+import { tonightEndpoints } from './tonight';
 import { venueEndpoints } from './venues';
 
 export const endpoints = {
@@ -22,9 +23,11 @@ export const endpoints = {
   ...menuEndpoints,
   ...moderationEndpoints,
   ...notificationEndpoints,
+  ...ownDataEndpoints,
   ...reservationEndpoints,
   ...reviewEndpoints,
   ...rewardEndpoints,
+  ...tonightEndpoints,
   ...venueEndpoints,
 };
 

@@ -57,6 +57,16 @@ const slot = z.object({
 });
 export type Slot = z.input<typeof slot>;
 
+const slotsOfDay = field.pageOf(slot).extend({
+  date: z.string(),
+  today: z.string(),
+  /** When this day has nothing left: the next one that does. */
+  nextDate: z.string().nullable(),
+  /** The table that the caller already holds here on this day. */
+  myReservationId: z.string().nullable(),
+});
+export type SlotsOfDay = z.input<typeof slotsOfDay>;
+
 export const tableInput = z.object({
   date: field.date,
   slot: field.clockTime,
@@ -91,7 +101,7 @@ export const reservationEndpoints = defineEndpoints({
     access: 'anyone',
     summary: "List a service day's slots; today's by default",
     input: z.object({ date: field.date.optional() }),
-    output: field.pageOf(slot).extend({ date: z.string(), today: z.string() }),
+    output: slotsOfDay,
     errors: ['DATE_OUT_OF_RANGE'],
   },
   createReservation: {
@@ -143,7 +153,13 @@ export const reservationEndpoints = defineEndpoints({
     summary: 'Be told once when a full slot or a full list has a place',
     input: tableInput.extend({ venueId: field.id, eventId: field.id }).partial(),
     output: waitlistEntry,
-    errors: [...bookingErrors, 'PLACE_AVAILABLE', 'LIST_CLOSED', 'LIMIT_REACHED'],
+    errors: [
+      ...bookingErrors,
+      'PLACE_AVAILABLE',
+      'LIST_CLOSED',
+      'EVENT_CANCELLED',
+      'LIMIT_REACHED',
+    ],
   },
   listWaitlist: {
     method: 'GET',

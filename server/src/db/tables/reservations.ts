@@ -38,6 +38,7 @@ export interface ReservationTables {
     date: string | null;
     slot: string | null;
     partySize: number | null;
+    startsAt: Date | null;
     createdAt: Date;
   };
 }

@@ -1,0 +1,61 @@
+import { BOOKING_NOTICE_MS, type Endpoints } from '@partiu/contract';
+import { sql } from 'kysely';
+import type { UserContext } from '../../context';
+import { wholeList } from '../../db/paging';
+import type { Handler, Sweep } from '../../module';
+
+const lastCall = (now: Date) => new Date(now.getTime() + BOOKING_NOTICE_MS);
+
+const listIsOpen = (now: Date) =>
+  sql<boolean>`(events.starts_at > ${now} and events.cancelled_at is null)`;
+
+/** What the caller is waiting for and could still get, soonest first. */
+export const myWaits = ({ db, now, user }: UserContext) =>
+  db
+    .selectFrom('waitlistEntries as entry')
+    .innerJoin('venues', 'venues.id', 'entry.venueId')
+    .leftJoin('events', 'events.id', 'entry.eventId')
+    .select(['entry.id', 'entry.venueId', 'eventId', 'slot', 'partySize', 'entry.createdAt'])
+    .select(({ fn }) => [
+      fn.coalesce('events.name', 'venues.name').as('name'),
+      fn.coalesce('events.date', 'entry.date').as('date'),
+    ])
+    .where('userId', '=', user.id)
+    .where((eb) => eb.or([eb('entry.startsAt', '>=', lastCall(now)), listIsOpen(now)]))
+    .orderBy(({ fn }) => fn.coalesce('events.startsAt', 'entry.startsAt'))
+    .execute();
+
+export const listWaitlist: Handler<Endpoints['listWaitlist']> = async (ctx) =>
+  wholeList(await myWaits(ctx));
+
+export const leaveWaitlist: Handler<Endpoints['leaveWaitlist']> = async ({ db, user }, { id }) => {
+  await db
+    .deleteFrom('waitlistEntries')
+    .where('id', '=', id)
+    .where('userId', '=', user.id)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+};
+
+/** A guest who gets a table cannot take another there that day, so there is nothing left to wait for. */
+export async function stopWaitingForTable(
+  { db, user }: UserContext,
+  { venueId, date }: { venueId: string; date: string },
+): Promise<void> {
+  await db
+    .deleteFrom('waitlistEntries')
+    .where((eb) => eb.and({ userId: user.id, venueId, date }))
+    .execute();
+}
+
+export const forgetLapsedWaits: Sweep = async ({ db, now }) => {
+  const { rows } = await sql`
+    delete from waitlist_entries where id = any(array(
+      select id from waitlist_entries where starts_at < ${lastCall(now)}
+      union all
+      select entry.id from waitlist_entries as entry join events on events.id = event_id where not ${listIsOpen(now)}
+      limit 1000
+    )) returning id
+  `.execute(db);
+  return rows.length;
+};
