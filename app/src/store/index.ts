@@ -5,6 +5,7 @@ import type { DeviceServices } from '../services/device';
 import { connection } from './connection';
 import { createEffects, restoreSession } from './effects';
 import { offlineCache, storedOfflineCache } from './offlineCache';
+import { origin, storedOrigin } from './origin';
 import { persisted } from './persisted';
 import { preferences, storedPreferences } from './preferences';
 import type { StoreServices } from './services';
@@ -15,6 +16,7 @@ const reducer = combineReducers({
   connection: connection.reducer,
   session: persisted(session, storedSession),
   preferences: persisted(preferences, storedPreferences),
+  origin: persisted(origin, storedOrigin),
   offlineCache: persisted(offlineCache, storedOfflineCache),
 });
 

@@ -9,6 +9,9 @@ export const wazeLink = (to: Position) => `https://waze.com/ul?ll=${pair(to)}&na
 export const googleMapsLink = (to: Position) =>
   `https://www.google.com/maps/dir/?api=1&destination=${pair(to)}`;
 
+export const mapPinLink = (at: Position) =>
+  `https://www.google.com/maps/search/?api=1&query=${pair(at)}`;
+
 export const callLink = (phone: string) => `tel:${phone.replace(/[^\d+]/g, '')}`;
 
 /** WhatsApp needs a country and an area code, so a local or an 0800 number has no link. */

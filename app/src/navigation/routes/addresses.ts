@@ -1,4 +1,5 @@
-import { NotFoundScreen } from '../../screens/shell/NotFoundScreen';
+import { AddressesScreen } from '../../screens/addresses/AddressesScreen';
+import { AddressFormScreen } from '../../screens/addresses/AddressFormScreen';
 import type { RouteTable } from '../routeTable';
 
 export type AddressesParams = {
@@ -7,6 +8,6 @@ export type AddressesParams = {
 };
 
 export const addressesRoutes: RouteTable<AddressesParams> = {
-  Addresses: { path: 'addresses', component: NotFoundScreen, access: 'signedIn' },
-  AddressForm: { path: 'addresses/edit', component: NotFoundScreen, access: 'signedIn' },
+  Addresses: { path: 'addresses', component: AddressesScreen, access: 'signedIn' },
+  AddressForm: { path: 'addresses/edit', component: AddressFormScreen, access: 'signedIn' },
 };

@@ -1,3 +1,115 @@
 import type { addresses as portuguese } from '../pt-BR/addresses';
 
-export const addresses: typeof portuguese = {};
+export const addresses: typeof portuguese = {
+  add: 'Add an address',
+  origin: {
+    near: 'Near',
+    choose: 'Choose a place',
+    device: 'My location',
+    title: 'Where are you leaving from?',
+    subtitle: 'Distances are measured from here.',
+    useDevice: 'Use my location',
+    deviceHint: 'Follows you wherever you go',
+    manage: 'Manage addresses',
+    cepHint: 'Or type a CEP. No account needed.',
+    cepUnknown: "We couldn't find that CEP. Use your location, or sign in to type the address.",
+    none: "Add an address to see what's near you",
+    noneHint: 'A CEP is all it takes.',
+  },
+  locate: {
+    denied: "Partiu isn't allowed to see your location.",
+    unavailable: "We couldn't find you. Check that location is turned on.",
+    vague: 'The signal is too vague. Turn on precise location, or step outside.',
+    settings: 'Settings',
+  },
+  cityOnly: {
+    title: 'Use the centre of {{city}}?',
+    message: 'We only know the city of this address, so distances may be a few kilometres off.',
+    accept: 'Use the centre',
+    decline: 'Not now',
+  },
+  list: {
+    title: 'Addresses',
+    saved: 'Saved',
+    hint: "Tap an address to see what's near it.",
+    empty: 'No addresses yet',
+    emptyHint: 'Save home, work or your hotel to see the nearest places first.',
+    active: 'Active',
+    unplaced: "Not on the map, so it can't be active. Edit it to fix that.",
+    edit: 'Edit {{label}}',
+    delete: 'Delete {{label}}',
+    deleteQuestion: 'Delete “{{label}}”?',
+    deleted: 'Address deleted',
+  },
+  form: {
+    newTitle: 'New address',
+    editTitle: 'Edit address',
+    usualLabels: 'Usual labels',
+    save: 'Save address',
+    saved: 'Address saved',
+    savedUnplaced: 'Address saved, but with no position on the map.',
+  },
+  labels: {
+    home: 'Home',
+    work: 'Work',
+    hotel: 'Hotel',
+  },
+  fields: {
+    cep: 'CEP',
+    street: 'Street',
+    number: 'Number',
+    district: 'District',
+    city: 'City',
+    state: 'State',
+    label: 'Label',
+    suggestions: 'Suggested cities',
+  },
+  cep: {
+    hint: "Don't know the CEP? Fill in the fields below.",
+    searching: 'Looking up the CEP',
+    unknown: "We couldn't find that CEP. Check it, or fill in the address below.",
+    failed: "We couldn't look up the CEP just now.",
+  },
+  position: {
+    heading: {
+      address: 'Position on the map',
+      door: 'Position of the door',
+    },
+    blank: 'Waiting for the address',
+    searching: 'Searching…',
+    missing: 'Not found on the map',
+    doubtful: 'The address changed, but not its position',
+    approximate: 'Approximate position',
+    found: 'Found on the map',
+    marked: 'Position marked',
+    comesFromAddress: 'The position comes from the CEP, or from the street and city.',
+    advice: {
+      address: "If you're there, mark the exact spot.",
+      door: "Guests' routes end at this point, so mark the door.",
+    },
+    without: {
+      address:
+        "You can save it, but it can't be the active address. Check the city, or mark the spot.",
+      door: 'Check the city, mark the door or paste its coordinates.',
+    },
+    required: 'A position on the map is needed.',
+    hereNow: "I'm here now",
+    check: 'Check it on the map',
+  },
+  precision: {
+    device: 'The exact spot.',
+    cep: 'Placed by its CEP.',
+    street: 'Placed by its street.',
+    district: 'We only know the district.',
+    prefix: "We only know the CEP's area.",
+    city: 'We only know the city.',
+  },
+  paste: {
+    label: 'Or paste coordinates',
+    hint: 'In Google Maps, press and hold the door, then copy the two numbers.',
+    unreadable:
+      'Use the two numbers of a point in Brazil, with their minus signs: -23.5614, -46.6559.',
+    shortLink:
+      'That link has no coordinates. Open it, press and hold the door, then copy the two numbers.',
+  },
+};

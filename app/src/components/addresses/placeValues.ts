@@ -1,0 +1,20 @@
+import type { Precision } from '@partiu/contract';
+import type { UseFormReturn } from 'react-hook-form';
+
+/** The values that `PlaceFields` keeps in its form. */
+export interface PlaceValues {
+  cep?: string | null;
+  street?: string;
+  number?: string;
+  district?: string;
+  city?: string;
+  state?: string;
+  lat?: number | null;
+  lng?: number | null;
+  /** A position that comes without one counts as exact. */
+  precision?: Precision | null;
+}
+
+export type PlaceForm = UseFormReturn<PlaceValues>;
+
+export const blankPlace = { cep: null, street: '', number: '', district: '', city: '', state: '' };
