@@ -117,7 +117,7 @@ const light = {
   },
   gradients: {
     ...gradients,
-    wash: stops('#E3EEFE', base.light.background),
+    wash: stops('#E8F1FF', base.light.background),
     placeholder: stops('#DBEAFE', '#E4DEFD'),
     statusVeil: stops('rgba(255, 255, 255, 0.8)', 'rgba(255, 255, 255, 0)'),
   },

@@ -43,7 +43,9 @@ export function CodeBoxes({
   const cursor = Math.min(value.length, LENGTH - 1);
 
   function change(text: string) {
-    const code = text.toUpperCase().replace(kinds[kind].unwanted, '').slice(0, LENGTH);
+    const typed = text.toUpperCase().replace(kinds[kind].unwanted, '');
+    const pastedWhole = typed.length === value.length + LENGTH;
+    const code = pastedWhole ? typed.slice(-LENGTH) : typed.slice(0, LENGTH);
     if (code === value) return;
     onChange(code);
     if (code.length === LENGTH) onComplete?.(code);
