@@ -21,13 +21,15 @@ export async function createTestDatabase() {
 export async function startTestServer({
   settings = testSettings(),
   log = createLogger('error'),
+  database = undefined,
+  mailer = undefined,
 } = {}) {
-  const database = await createTestDatabase();
+  database ??= await createTestDatabase();
   const clock = createMovableClock();
   const mailbox = [];
   const server = await startServer({
     databaseUrl: database.url,
-    mailer: { sendMail: async (mail) => mailbox.push(mail) },
+    mailer: mailer ?? { sendMail: async (mail) => mailbox.push(mail) },
     clock: clock.now,
     settings,
     log,

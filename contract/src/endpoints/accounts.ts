@@ -98,6 +98,9 @@ export const accountEndpoints = defineEndpoints({
     output: user,
     errors: ['ADDRESS_WITHOUT_POSITION'],
   },
+});
+
+export const ownDataEndpoints = defineEndpoints({
   exportMe: {
     method: 'GET',
     path: '/me/export',

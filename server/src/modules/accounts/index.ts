@@ -5,7 +5,7 @@ import { readProfile, updateMe } from './profile';
 import { openSession, signOut, signOutEverywhere } from './sessions';
 import { requestSignInCode, signInMail, spendSignInCode } from './signInCodes';
 
-export const accounts = defineModule<Omit<typeof accountEndpoints, 'exportMe' | 'deleteMe'>>(
+export const accounts = defineModule<typeof accountEndpoints>(
   {
     requestSignInCode,
     signIn: async (ctx, { code, ...person }) =>
