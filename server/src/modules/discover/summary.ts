@@ -1,0 +1,21 @@
+import type { Context } from '../../context';
+import { photoUrl } from '../photos/photoUrl';
+
+/** What a venue's card shows, beside its id. */
+export const summaryColumns = [
+  'name',
+  'category',
+  'district',
+  'lat',
+  'lng',
+  'crowd',
+  'crowdUpdatedAt',
+  'ratingAvg',
+  'ratingCount',
+  'photoIds',
+] as const;
+
+export const withCover = <T extends { photoIds: string[] }>(ctx: Context, venue: T) => ({
+  ...venue,
+  photos: venue.photoIds.slice(0, 1).map((id) => photoUrl(ctx, id, 'card')),
+});
