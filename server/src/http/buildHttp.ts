@@ -26,6 +26,7 @@ export async function buildHttp(
     trustProxy: services.settings.trustProxy,
     bodyLimit: limits.bodyBytes,
     requestTimeout: 120_000,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
@@ -42,6 +43,8 @@ export async function buildHttp(
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
     });
+    // While stopping, a connection kept alive after its last answer would hold the process.
+    if (!http.server.listening) http.server.closeIdleConnections();
     done();
   });
 
