@@ -4,7 +4,7 @@
 
 create table postcodes (
   cep integer primary key,
-  municipality integer not null,
+  municipality integer, -- null where the file names a place that is not one: the ranges then say
   authority integer not null,
   street text not null,
   district text not null,

@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 export interface PostcodeTables {
   postcodes: {
     cep: number;
-    municipality: number;
+    municipality: number | null;
     authority: number;
     street: string;
     district: string;

@@ -38,16 +38,16 @@ const searchable = lazy(() =>
   bundledMunicipalities().all.map((city) => ({ city, text: spaced(city.name) })),
 );
 
-/** Cities for a half-typed name: an exact match, then large cities, then names that start so. */
-export function suggestCities(typed: string, state?: string): Municipality[] {
+/** Cities for a half-typed name: the likely state's first, then an exact match, then large ones. */
+export function suggestCities(typed: string, likelyState?: string): Municipality[] {
   const [start, key] = [spaced(typed), placeKey(typed)];
   if (!key) return [];
   return searchable()
-    .filter(({ city }) => !state || city.state === state)
     .filter(({ city, text }) => text.includes(start) || city.nameKey.startsWith(key))
     .map(({ city, text }) => ({
       city,
       rank:
+        8 * Number(city.state === likelyState) +
         4 * Number(city.nameKey === key) +
         2 * Number(bundledCeps().isLargeCity(city.code)) +
         Number(text.startsWith(start)),

@@ -1,11 +1,13 @@
 import { foldText } from '@partiu/contract';
 import { ABBREVIATIONS, DAYS, PARTICLES, STREET_TYPES, TITLES } from './vocabulary';
 
-const plainWords = (name: string) => foldText(name).match(/[a-z0-9]+/g) ?? [];
+// An import runs these for a million names, most of which can skip the slow steps.
+const plainWords = (name: string) =>
+  (/[^ -~]/.test(name) ? foldText(name) : name.toLowerCase()).match(/[a-z0-9]+/g) ?? [];
 
 /** Old and new spellings live side by side: Luiz and Luís, Paraty and Parati, Thomé and Tomé. */
 const respell = (word: string) =>
-  word.replaceAll('z', 's').replaceAll('y', 'i').replaceAll('th', 't');
+  /z|y|th/.test(word) ? word.replace(/z/g, 's').replace(/y/g, 'i').replace(/th/g, 't') : word;
 
 function spellOut(typed: string[]): string[] {
   const words: string[] = [];
@@ -25,8 +27,10 @@ function spellOut(typed: string[]): string[] {
 export const placeKey = (name: string) => respell(spellOut(plainWords(name)).join(''));
 
 function streetWords(street: string): string[] {
-  const [first = '', ...rest] = spellOut(plainWords(street));
-  return [STREET_TYPES.get(first) ?? first, ...rest];
+  const words = spellOut(plainWords(street));
+  const type = STREET_TYPES.get(words[0] ?? '');
+  if (type) words[0] = type;
+  return words;
 }
 
 /** A street's name without its type and titles. Streets that share it are told apart by `bestNamed`. */
@@ -52,4 +56,6 @@ export function bestNamed<T extends { street: string }>(typed: string, streets: 
 
 /** Drops a door number, and what follows it: "Rua Augusta, 1500 - loja 2". */
 export const withoutDoorNumber = (street: string) =>
-  street.replace(/\s*,\s*(n[.º°o ]*)?(\d|s\/?n(?!\p{Ll})).*$/iu, '');
+  street.includes(',')
+    ? street.replace(/\s*,\s*(n[.º°o ]*)?(\d|s\/?n(?!\p{Ll})).*$/iu, '')
+    : street;

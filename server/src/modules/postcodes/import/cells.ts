@@ -10,7 +10,7 @@ export const reasons = {
   range: 'a range that ends before it starts',
   municipality: 'not an IBGE municipality code',
   name: 'no name',
-  locality: 'a city id that leads to no municipality',
+  locality: 'a city that cities.csv and states.csv do not list',
   id: 'not an id',
   noPosition: 'no coordinates',
   abroad: 'coordinates outside Brazil',

@@ -1,31 +1,52 @@
 import { field } from '@partiu/contract';
+import { lazy } from '../bundled/dataFile';
 import { bundledMunicipalities } from '../bundled/municipalities';
 import { streetKey, withoutDoorNumber } from '../names';
 import { reasons, toCep, toInteger, toName } from './cells';
 import { ImportError } from './errors';
-import type { Layout } from './layout';
-import type { Staging } from './staging';
+import { AUTHORITY, type Layout } from './layout';
+import { NULL, type Staging } from './staging';
 
-/**
- * CEP Aberto's dump: three headerless tables linked by ids of its own. They come in any order, so
- * the ids become municipalities only in `finish`.
- */
+/** CEP Aberto's dump: CEP files that refer to a list of cities, which refers to a list of states. */
 export function cepAberto(staging: Staging) {
   const states = new Map<number, string>();
-  const localities = new Map<number, { name: string; stateId: number }>();
-  const cepCounts = new Map<number, number>();
+  const cities = new Map<number, { name: string; stateId: number }>();
+
+  /** A city is a municipality, "District (Municipality)", or now and then a bare district. */
+  const localities = lazy(() => {
+    if (cities.size === 0 || states.size === 0) {
+      throw new ImportError(
+        "it needs the dump's cities.csv and states.csv. Name them in the same command.",
+      );
+    }
+    return new Map(
+      [...cities].flatMap(([id, { name, stateId }]) => {
+        const state = states.get(stateId);
+        if (!state) return [];
+        const [, district = '', city = name] = /^(.*?) ?\(([^()]+)\)$/.exec(name) ?? [];
+        return [[id, { district, municipality: bundledMunicipalities().named(city, state)?.code }]];
+      }),
+    );
+  });
 
   const ceps: Layout = {
     name: 'CEP Aberto CEPs',
     columns: ['cep', 'street', 'complement', 'district', 'city_id', 'state_id'],
     resembles: (cells) => !!(toCep(cells[0]) && toInteger(cells[4]) && toInteger(cells[5])),
     take(cells) {
-      const [cep, locality] = [toCep(cells[0]), toInteger(cells[4])];
+      const [cep, locality] = [toCep(cells[0]), localities().get(toInteger(cells[4]) ?? 0)];
       if (!cep) return reasons.cep;
-      if (!locality) return reasons.id;
+      if (!locality) return reasons.locality;
       const street = withoutDoorNumber(toName(cells[1]));
-      staging.add('aberto', [cep, locality, street, toName(cells[3]), streetKey(street)]);
-      cepCounts.set(locality, (cepCounts.get(locality) ?? 0) + 1);
+      const district = toName(cells[3]) || locality.district;
+      staging.add('postcodes', [
+        cep,
+        locality.municipality ?? NULL,
+        AUTHORITY.abertoNames,
+        street,
+        district,
+        streetKey(street),
+      ]);
     },
   };
 
@@ -37,7 +58,7 @@ export function cepAberto(staging: Staging) {
     take(cells) {
       const [id, stateId] = [toInteger(cells[0]), toInteger(cells[2])];
       if (!id || !stateId) return reasons.id;
-      localities.set(id, { name: toName(cells[1]), stateId });
+      cities.set(id, { name: toName(cells[1]), stateId });
     },
   };
 
@@ -52,31 +73,5 @@ export function cepAberto(staging: Staging) {
     },
   };
 
-  /** A locality is a municipality, or "District (Municipality)". */
-  function resolve(id: number) {
-    const { name = '', stateId = 0 } = localities.get(id) ?? {};
-    const [, district = '', city = name] = /^(.*?) ?\(([^()]+)\)$/.exec(name) ?? [];
-    const municipality = bundledMunicipalities().named(city, states.get(stateId) ?? '');
-    return municipality && [id, municipality.code, district];
-  }
-
-  /** Stages the localities, and returns how many CEPs belong to none. */
-  function finish(): number {
-    const parts = { 'the CEP files': cepCounts, 'cities.csv': localities, 'states.csv': states };
-    const missing = Object.entries(parts).flatMap(([name, rows]) => (rows.size ? [] : [name]));
-    if (missing.length === 1 || missing.length === 2) {
-      throw new ImportError(
-        `CEP Aberto's dump is read as a whole: name ${missing.join(' and ')} in the same command.`,
-      );
-    }
-    let orphans = 0;
-    for (const [id, count] of cepCounts) {
-      const locality = resolve(id);
-      if (locality) staging.add('localities', locality);
-      else orphans += count;
-    }
-    return orphans;
-  }
-
-  return { ceps, layouts: [ceps, cityList, stateList], finish };
+  return { ceps, lists: [cityList, stateList] };
 }

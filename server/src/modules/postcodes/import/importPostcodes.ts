@@ -1,28 +1,28 @@
 import { basename } from 'node:path';
 import type { ClientBase } from 'pg';
-import { reasons } from './cells';
 import { census } from './census';
 import { cepAberto } from './cepAberto';
-import { inFile } from './errors';
+import { ImportError, inFile } from './errors';
 import type { Layout } from './layout';
 import { mergeStaged } from './merge';
 import { municipalitiesLayout, pointsLayout, rangesLayout } from './plainLayouts';
 import { readTable } from './readTable';
 import { tablesIn } from './sources';
 import { Staging } from './staging';
-import { countSkipped, type Summary, type Tally } from './summary';
+import type { Summary, Tally } from './summary';
 
 type OnRead = (bytes: number) => void;
 
-async function stageFiles(staging: Staging, paths: string[], onRead: OnRead) {
+async function stageFiles(staging: Staging, paths: string[], onRead?: OnRead) {
   const [dump, addresses] = [cepAberto(staging), census(staging)];
-  const layouts = [
+  const main = [
     rangesLayout(staging),
     pointsLayout(staging),
     municipalitiesLayout(staging),
     addresses.layout,
-    ...dump.layouts,
+    dump.ceps,
   ];
+  const layouts = [...main, ...dump.lists];
   const tallies = new Map<string, Tally>();
   function tallyOf({ name }: Layout) {
     let tally = tallies.get(name);
@@ -30,24 +30,33 @@ async function stageFiles(staging: Staging, paths: string[], onRead: OnRead) {
     return tally;
   }
 
-  for (const path of paths) {
-    let where = path;
-    try {
-      for await (const { member, lines } of tablesIn(path, onRead)) {
-        where = member ? `${path} (${member})` : path;
-        await readTable(member ?? basename(path), lines, { layouts, staging, tallyOf });
+  async function read(wanted: Layout[], progress?: OnRead) {
+    for (const path of paths) {
+      let where = path;
+      try {
+        let tables = 0;
+        for await (const { member, lines } of tablesIn(path, progress)) {
+          where = member ? `${path} (${member})` : path;
+          await readTable(member ?? basename(path), lines, { layouts, wanted, staging, tallyOf });
+          tables++;
+        }
+        if (tables === 0) throw new ImportError('it holds no CSV file.');
+      } catch (error) {
+        throw inFile(where, error);
       }
-    } catch (error) {
-      throw inFile(where, error);
     }
   }
 
-  addresses.finish();
-  const orphans = dump.finish();
-  if (orphans > 0) {
-    tallyOf(dump.ceps).taken -= orphans;
-    countSkipped(tallyOf(dump.ceps), reasons.locality, orphans);
+  // The quick first pass also finds a wrong file before the long work starts.
+  await read(dump.lists);
+  const hasLists = tallies.size > 0;
+  await read(main, onRead);
+  if (hasLists && !tallies.has(dump.ceps.name)) {
+    throw new ImportError(
+      "CEP Aberto's cities.csv and states.csv hold no CEPs. Name its CEP files in the same command.",
+    );
   }
+  addresses.finish();
   await staging.finish();
   return tallies;
 }
@@ -56,8 +65,9 @@ async function stageFiles(staging: Staging, paths: string[], onRead: OnRead) {
 export async function importPostcodes(
   client: ClientBase,
   paths: string[],
-  onRead: OnRead = () => {},
+  onRead?: OnRead,
 ): Promise<Summary> {
+  const staging = new Staging(client);
   await client.query('begin');
   try {
     await client.query(
@@ -65,14 +75,15 @@ export async function importPostcodes(
     );
     // Two imports at once take turns.
     await client.query('lock table postcodes in share row exclusive mode');
-    const staging = new Staging(client);
     await staging.createTables();
     const tallies = await stageFiles(staging, paths, onRead);
     const placeholders = await mergeStaged(client);
     await client.query('commit');
     return { tallies, placeholders };
   } catch (error) {
-    await client.query('rollback');
+    await staging.abandon();
+    // If the connection is gone, PostgreSQL has rolled back, and the first error is the one to tell.
+    await client.query('rollback').catch(() => {});
     throw error;
   }
 }

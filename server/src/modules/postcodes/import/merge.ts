@@ -1,5 +1,4 @@
 import type { ClientBase } from 'pg';
-import { AUTHORITY } from './layout';
 
 /** A point that more CEPs than this share is a geocoder's "somewhere in town". */
 const MOST_CEPS_ON_A_POINT = 10;
@@ -33,14 +32,6 @@ const SUMMARISE_CENSUS = `
   )
   insert into staged_points select cep, municipality, lat, lng, addresses, district_key from ceps`;
 
-const ALL_NAMES = `(
-  select * from staged_postcodes
-  union all
-  select cep, municipality, ${AUTHORITY.abertoNames}, street,
-    coalesce(nullif(staged_aberto.district, ''), staged_localities.district), street_key
-  from staged_aberto join staged_localities using (locality)
-) names`;
-
 /** Adds new rows and rewrites only those that changed, so a repeated import writes nothing. */
 function upsert(table: string, source: string, key: string[], values: string[]) {
   const of = (alias: string, columns: string[]) =>
@@ -64,18 +55,20 @@ const MARK_PLACEHOLDERS = `
   ) counted
   where counted.cep = postcode_points.cep and placeholder <> crowded`;
 
+const MERGE_NAMES = `
+  ${upsert('postcodes', 'staged_postcodes', ['cep'], ['municipality', 'authority', 'street', 'district', 'street_key'])};
+  truncate staged_postcodes`;
+
+/** Names are most of an import, so each batch is indexed while the next one is being read. */
+export const mergeNames = (client: ClientBase) => client.query(MERGE_NAMES);
+
 /** Moves what was staged into the real tables, and returns how many points are placeholders. */
 export async function mergeStaged(client: ClientBase): Promise<number> {
   for (const statement of [
     "set local work_mem = '128MB'; set local jit = off",
-    'analyze staged_aberto (cep, locality), staged_localities, staged_census (cep)',
+    'analyze staged_census (cep), staged_points (cep)',
     SUMMARISE_CENSUS,
-    upsert(
-      'postcodes',
-      ALL_NAMES,
-      ['cep'],
-      ['municipality', 'authority', 'street', 'district', 'street_key'],
-    ),
+    MERGE_NAMES,
     upsert(
       'postcode_points',
       'staged_points',

@@ -10,6 +10,8 @@ const BLANK_ROW = /^[\s,;|"]*$/;
 
 interface Reading {
   layouts: Layout[];
+  /** A table in another of the layouts is left unread. */
+  wanted: Layout[];
   staging: Staging;
   tallyOf(layout: Layout): Tally;
 }
@@ -25,7 +27,7 @@ function takeRow(line: string, { layout, delimiter, indexes, width }: Format): R
 export async function readTable(
   name: string,
   batches: AsyncIterable<string[]>,
-  { layouts, staging, tallyOf }: Reading,
+  { layouts, wanted, staging, tallyOf }: Reading,
 ) {
   const titles: string[] = [];
   let format: Format | undefined;
@@ -40,6 +42,7 @@ export async function readTable(
       if (!format) {
         format = recognise(line, layouts);
         if (!format && titles.push(line) > MOST_TITLE_LINES) throw unrecognised(titles, layouts);
+        if (format && !wanted.includes(format.layout)) return;
         if (!format || format.hasHeader) continue;
       }
       const reason = takeRow(line, format);

@@ -25,11 +25,16 @@ async function peek(source: Bytes) {
     if (next.done) break;
     head = Buffer.concat([head, next.value]);
   }
+  // It has no `return`, so a reader that stops early does not close the archive around it.
+  const rest: Bytes = { [Symbol.asyncIterator]: () => ({ next: () => chunks.next() }) };
   async function* bytes() {
     yield head;
-    yield* { [Symbol.asyncIterator]: () => chunks };
+    yield* rest;
   }
-  return { head: head.toString('latin1', 0, TAR_HEADER_BYTES), bytes: bytes() };
+  async function skipRest() {
+    while (!(await chunks.next()).done);
+  }
+  return { head: head.toString('latin1', 0, TAR_HEADER_BYTES), bytes: bytes(), skipRest };
 }
 
 async function* lineBatches(bytes: Bytes) {
@@ -52,7 +57,7 @@ export interface Table {
 }
 
 async function* unpack(source: Bytes, member?: string): AsyncGenerator<Table> {
-  const { head, bytes } = await peek(source);
+  const { head, bytes, skipRest } = await peek(source);
   if (head.startsWith('PK\x03\x04')) {
     throw new ImportError('it is a zip archive or a workbook. Unzip it, or save it as CSV.');
   } else if (head.startsWith('\x1f\x8b')) {
@@ -66,16 +71,22 @@ async function* unpack(source: Bytes, member?: string): AsyncGenerator<Table> {
     }
   } else {
     yield { member, lines: lineBatches(bytes) };
+    if (member) await skipRest();
   }
 }
 
 /** Streams the tables of a CSV, gzip or tar file, told apart by content. */
-export function tablesIn(path: string, onRead: (bytes: number) => void) {
+export async function* tablesIn(path: string, onRead?: (bytes: number) => void) {
+  const file = createReadStream(path);
   async function* counted() {
-    for await (const chunk of createReadStream(path) as Bytes) {
-      onRead(chunk.length);
+    for await (const chunk of file as Bytes) {
+      onRead?.(chunk.length);
       yield chunk;
     }
   }
-  return unpack(counted());
+  try {
+    yield* unpack(counted());
+  } finally {
+    file.destroy();
+  }
 }

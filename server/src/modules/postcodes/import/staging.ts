@@ -1,13 +1,11 @@
 import { finished } from 'node:stream/promises';
 import type { ClientBase } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
+import { mergeNames } from './merge';
 
 const COLUMNS = {
   postcodes: `cep integer, municipality integer, authority integer, street text collate "C",
     district text collate "C", street_key text collate "C"`,
-  aberto: `cep integer, locality integer, street text collate "C", district text collate "C",
-    street_key text collate "C"`,
-  localities: 'locality integer, municipality integer, district text collate "C"',
   points:
     'cep integer, municipality integer, lat float8, lng float8, authority integer, district_key text',
   ranges: 'cep_from integer, cep_to integer, municipality integer',
@@ -16,6 +14,9 @@ const COLUMNS = {
     district_key text, lats real[], lngs real[]`,
 };
 type StagedTable = keyof typeof COLUMNS;
+
+/** How COPY spells it. */
+export const NULL = '\\N';
 
 const BATCH_CHARACTERS = 500_000;
 
@@ -49,6 +50,11 @@ export class Staging {
     await this.sending;
   }
 
+  /** Lets the batch under way end, so that none of its statements follows a rollback. */
+  async abandon() {
+    await this.sending.catch(() => {});
+  }
+
   private async send() {
     await this.sending;
     this.sending = this.copy(this.batches);
@@ -61,6 +67,7 @@ export class Staging {
   private async copy(batches: Map<StagedTable, string>) {
     for (const [table, rows] of batches) {
       await finished(this.client.query(copyFrom(`copy staged_${table} from stdin`)).end(rows));
+      if (table === 'postcodes') await mergeNames(this.client);
     }
   }
 }

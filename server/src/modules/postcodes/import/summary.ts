@@ -2,7 +2,7 @@ import type { Reason } from './cells';
 
 export interface Tally {
   taken: number;
-  skipped: Map<Reason, { rows: number; firstAt?: string }>;
+  skipped: Map<Reason, { rows: number; firstAt: string }>;
 }
 
 export interface Summary {
@@ -12,7 +12,7 @@ export interface Summary {
   placeholders: number;
 }
 
-export function countSkipped(tally: Tally, reason: Reason, rows: number, firstAt?: string) {
+export function countSkipped(tally: Tally, reason: Reason, rows: number, firstAt: string) {
   const before = tally.skipped.get(reason) ?? { rows: 0, firstAt };
   tally.skipped.set(reason, { ...before, rows: before.rows + rows });
 }
@@ -23,8 +23,7 @@ export function describeSummary({ tallies, placeholders }: Summary): string {
   const lines = [...tallies].flatMap(([layout, { taken, skipped }]) => [
     `${layout}: ${count(taken)} taken, ${count([...skipped.values()].reduce((sum, { rows }) => sum + rows, 0))} skipped`,
     ...[...skipped].map(
-      ([reason, { rows, firstAt }]) =>
-        `  ${count(rows)}: ${reason}${firstAt ? ` (first in ${firstAt})` : ''}`,
+      ([reason, { rows, firstAt }]) => `  ${count(rows)}: ${reason} (first in ${firstAt})`,
     ),
   ]);
   if (placeholders > 0) {
