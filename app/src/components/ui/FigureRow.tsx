@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { isLargeText } from './isLargeText';
 import { Text, type TextTone } from './Text';
 import { makeStyles } from './ThemeProvider';
 
@@ -20,7 +21,7 @@ interface Props {
 
 export function FigureRow({ figures, onFill }: Props) {
   const styles = useStyles();
-  const stacked = useWindowDimensions().fontScale > 1.4;
+  const stacked = isLargeText();
   const row = (
     <View style={stacked ? styles.column : styles.row}>
       {figures.map(({ value, caption, icon, iconColor, tone }, index) => (

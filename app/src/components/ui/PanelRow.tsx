@@ -31,12 +31,7 @@ export function PanelRow({
 }: Props) {
   const choice = selected !== undefined;
   const content = (
-    <RowContent {...row}>
-      {!!value && (
-        <Text tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+    <RowContent {...row} value={value}>
       {choice && (
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -76,6 +71,5 @@ export function PanelRow({
 const styles = StyleSheet.create({
   main: { flex: 1 },
   disabled: { opacity: 0.5 },
-  value: { maxWidth: '50%' },
   trailing: { paddingRight: space.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space, type Tone } from '../../utils/theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { isLargeText } from './isLargeText';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -23,11 +24,13 @@ export function RowContent({
   tone,
   leading,
   flush,
+  value,
   children,
-}: RowContentProps & { children: ReactNode }) {
+}: RowContentProps & { value?: string; children: ReactNode }) {
+  const large = isLargeText();
   return (
     <Row gap="sm" style={[styles.row, !flush && styles.inset]}>
-      {icon ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
+      {icon && !large ? <IconTile icon={icon} tone={tone} size={36} /> : leading}
       <Stack flex gap="none">
         <Text variant="bodyStrong" tone={tone === 'danger' ? 'danger' : 'default'}>
           {title}
@@ -37,7 +40,13 @@ export function RowContent({
             {subtitle}
           </Text>
         )}
+        {!!value && large && <Text tone="secondary">{value}</Text>}
       </Stack>
+      {!!value && !large && (
+        <Text tone="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
       {children}
     </Row>
   );
@@ -45,5 +54,6 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: space.sm },
+  value: { maxWidth: '40%' },
   inset: { paddingHorizontal: space.md },
 });

@@ -1,5 +1,6 @@
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { space, type Space } from '../../utils/theme';
+import { isLargeText } from './isLargeText';
 
 interface Props extends ViewProps {
   gap?: Space;
@@ -28,11 +29,12 @@ export function Row({
   style,
   ...rest
 }: Props & { wrap?: boolean }) {
+  const wraps = wrap ?? (rest.justify === 'space-between' && isLargeText());
   return (
     <Stack
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+      style={[{ flexDirection: 'row' }, wraps && { flexWrap: 'wrap' }, style]}
       {...rest}
     />
   );

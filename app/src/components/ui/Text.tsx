@@ -47,7 +47,7 @@ export function Text({
       style={[
         theme.type[variant],
         { color: color ?? inkOf(theme, tone), textAlign: align },
-        flex ? { flex: 1 } : { flexShrink: 1 },
+        flex ? { flex: 1, minWidth: 0 } : { flexShrink: 1 },
         style,
       ]}
       {...rest}
