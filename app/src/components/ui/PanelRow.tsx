@@ -4,7 +4,6 @@ import { space } from '../../utils/theme';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Row, Stack } from './Stack';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props extends RowContentProps {
