@@ -45,7 +45,7 @@ export async function startServer({
   const url = await http.listen({ host, port }).catch((error: Error) => {
     throw new Error(`Cannot listen on HOST ${host} and PORT ${port}: ${error.message}.`);
   });
-  const worker = await startWorker(databaseUrl, createTasks(services, mailer), log);
+  const worker = startWorker(databaseUrl, createTasks(services, mailer), log);
 
   const sweep = () =>
     Promise.all([runSweeps(services), worker.releaseAbandonedJobs()]).catch((err) =>

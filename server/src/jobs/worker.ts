@@ -19,15 +19,30 @@ export const migrateQueue = (pgPool: Pool, log: Logger) =>
     });
 
 /** Works the queue, on connections of its own so that a backlog takes none from requests. */
-export async function startWorker(databaseUrl: string, taskList: TaskList, log: Logger) {
+export function startWorker(databaseUrl: string, taskList: TaskList, log: Logger) {
   const pgPool = openPool(databaseUrl, { max: 4 });
-  const runner = await run({
-    pgPool,
-    taskList,
-    concurrency: 4,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    logger: loggerOver(log),
+
+  // A runner gives up when it cannot record a result, as in a database outage, so a new one follows it.
+  const stopRunning = repeat(1000, async (stopping) => {
+    try {
+      const runner = await run({
+        pgPool,
+        taskList,
+        concurrency: 4,
+        noHandleSignals: true,
+        parsedCronItems: [],
+        logger: loggerOver(log),
+        // Unbatched, results are written without being awaited, and one that fails ends the process.
+        preset: { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } },
+      });
+      const stop = () =>
+        void runner.stop().catch((err) => log.warn({ err }, 'queue did not stop cleanly'));
+      if (stopping.aborted) stop();
+      stopping.addEventListener('abort', stop);
+      await runner.promise.finally(() => stopping.removeEventListener('abort', stop));
+    } catch (err) {
+      log.error({ err }, 'queue interrupted');
+    }
   });
 
   return {
@@ -39,7 +54,7 @@ export async function startWorker(databaseUrl: string, taskList: TaskList, log: 
       `);
     },
     async stop() {
-      await runner.stop();
+      await stopRunning();
       await pgPool.end();
     },
   };
