@@ -1,43 +1,57 @@
 import { field } from '@partiu/contract';
 import type { Command } from 'commander';
+import type { Context } from '../context';
 import { transact } from '../db/transaction';
 import { postgresQueue } from '../jobs/queue';
 import { clawBackVenuePoints } from '../modules/points/clawBack';
 import { refundVenueCodes } from '../modules/rewards/windUp';
+import { tellWaitingAtVenue } from '../modules/waitlist/notifyWaiting';
 import { readSettings } from '../settings';
 import { idArgument, requireFound } from './terminal';
 import { withDatabase } from './withDatabase';
 
-const suspendVenue = (id: string, { takeBackPoints }: { takeBackPoints?: true }) =>
-  withDatabase(async (pool) => {
-    const { name, taken } = await transact(pool, async (db) => {
-      // FOR UPDATE waits for check-ins under way, so that none lands after the points are taken back.
-      const venue = await requireFound(
-        'venue',
-        db.selectFrom('venues').select('name').where('id', '=', id).forUpdate(),
-      );
-      const now = new Date();
-      await db.updateTable('venues').set({ suspendedAt: now }).where('id', '=', id).execute();
-      if (!takeBackPoints) return { ...venue, taken: undefined };
-      const ctx = { db, now, queue: postgresQueue, settings: readSettings() };
-      await refundVenueCodes(ctx, id);
-      return { ...venue, taken: await clawBackVenuePoints(ctx, id) };
-    });
-    console.log('Suspended %j. Guests keep the tables and places that they hold.', name);
-    if (taken)
-      console.log(
-        `Points taken back: ${taken.points}. Guests: ${taken.guests}. Codes revoked: ${taken.codes}.`,
-      );
-  });
+/** Work that may notify people, in one transaction as a request's would be. */
+const withContext = <T>(work: (ctx: Context) => Promise<T>) =>
+  withDatabase((database) =>
+    transact(database, (db) =>
+      work({ db, now: new Date(), queue: postgresQueue, settings: readSettings() }),
+    ),
+  );
 
-const restoreVenue = (id: string) =>
-  withDatabase(async (db) => {
-    const { name } = await requireFound(
-      'venue',
-      db.updateTable('venues').set({ suspendedAt: null }).where('id', '=', id).returning('name'),
-    );
-    console.log('Restored %j.', name);
+async function setVenueSuspended({ db, now }: Context, id: string, suspended: boolean) {
+  // FOR UPDATE waits for check-ins under way, so that none lands after the points are taken back.
+  await requireFound(
+    'venue',
+    db.selectFrom('venues').select('id').where('id', '=', id).forUpdate(),
+  );
+  await db
+    .updateTable('venues')
+    .set({ suspendedAt: suspended ? now : null })
+    .where('id', '=', id)
+    .execute();
+}
+
+async function suspendVenue(id: string, { takeBackPoints }: { takeBackPoints?: true }) {
+  const taken = await withContext(async (ctx) => {
+    await setVenueSuspended(ctx, id, true);
+    if (!takeBackPoints) return undefined;
+    await refundVenueCodes(ctx, id);
+    return clawBackVenuePoints(ctx, id);
   });
+  console.log('Suspended. Guests keep the tables and places that they hold.');
+  if (taken)
+    console.log(
+      `Points taken back: ${taken.points}. Guests: ${taken.guests}. Codes revoked: ${taken.codes}.`,
+    );
+}
+
+async function restoreVenue(id: string) {
+  await withContext(async (ctx) => {
+    await setVenueSuspended(ctx, id, false);
+    await tellWaitingAtVenue(ctx, id);
+  });
+  console.log('Restored.');
+}
 
 const setAccountSuspended = (suspended: boolean) => (account: string) =>
   withDatabase(async (db) => {

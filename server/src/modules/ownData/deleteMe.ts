@@ -14,7 +14,7 @@ async function closeVenue(ctx: Context, venueId: string): Promise<void> {
     .set({ published: false, phone: null, description: '', photoIds: [] })
     .where('id', '=', venueId)
     .execute();
-  for (const table of ['waitlistEntries', 'staff', 'menuSections'] as const) {
+  for (const table of ['staff', 'menuSections'] as const) {
     await db.deleteFrom(table).where('venueId', '=', venueId).execute();
   }
   await callOffVenueReservations(ctx, venueId);
@@ -45,12 +45,7 @@ export const deleteMe: Handler<Endpoints['deleteMe']> = async (ctx) => {
   await leaveAllLists(ctx, user.id);
   await returnUnusedCodes(ctx, user.id);
 
-  // These rows outlive the account, so what was written by or to the person goes. The rest cascades.
-  await db
-    .updateTable('reservations')
-    .set({ note: '', fullName: null, phone: null, reason: null })
-    .where('userId', '=', user.id)
-    .execute();
+  // A report outlives its author, so their words go. Most other rows follow by cascade.
   await db.updateTable('reports').set({ details: '' }).where('userId', '=', user.id).execute();
   const { authSubject } = await db
     .deleteFrom('users')

@@ -67,6 +67,8 @@ export const exportMe: Handler<Endpoints['exportMe']> = async (ctx) => {
     venues: venues.map(({ qrSecret, ...venue }) => venue),
     photos: photos.map((photo) => ({ ...photo, url: photoUrl(ctx, photo.id, 'full') })),
   };
-  for (const [table, query] of Object.entries(queries)) data[table] = await query.execute();
+  for (const [table, query] of Object.entries(queries)) {
+    data[table] = (await sql`${query} order by 1`.execute(db)).rows;
+  }
   return data;
 };
