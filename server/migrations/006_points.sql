@@ -48,6 +48,7 @@ create table redemptions (
   venue_id uuid not null references venues,
   title text not null,
   cost_points integer not null,
+  from_stock boolean not null default false, -- whether it took a unit, which expiry then returns
   code text not null,
   status text not null default 'issued' check (status in ('issued', 'used', 'expired')),
   expires_at timestamptz(3) not null,
@@ -55,6 +56,7 @@ create table redemptions (
   unique (venue_id, code)
 );
 create index on redemptions (user_id, created_at, id);
+create index on redemptions (venue_id) where status = 'issued';
 create index on redemptions (expires_at) where status = 'issued';
 
 create table ledger_entries (

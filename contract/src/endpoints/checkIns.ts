@@ -26,7 +26,13 @@ const challenge = z.object({
 });
 export type Challenge = z.input<typeof challenge>;
 
+const doorRefusals = ['CHECK_IN_CLOSED', 'EVENT_CANCELLED', 'OUTSIDE_EVENT_WINDOW'] as const;
+
 const qrCodes = z.object({
+  /** The venue's or the event's. */
+  name: z.string(),
+  /** What every scan would be refused with just now. */
+  closedBecause: z.enum(doorRefusals).nullable(),
   serverTime: field.instant,
   codes: z.array(z.object({ payload: z.string(), validFrom: field.instant })),
 });
@@ -67,14 +73,7 @@ export const checkInEndpoints = defineEndpoints({
       arrived: z.boolean(),
       challenges: z.array(challenge),
     }),
-    errors: [
-      'QR_INVALID',
-      'QR_EXPIRED',
-      'ALREADY_CHECKED_IN',
-      'OUTSIDE_EVENT_WINDOW',
-      'EVENT_CANCELLED',
-      'OWN_VENUE',
-    ],
+    errors: ['QR_INVALID', 'QR_EXPIRED', 'ALREADY_CHECKED_IN', 'OWN_VENUE', ...doorRefusals],
   },
   listChallenges: {
     method: 'GET',

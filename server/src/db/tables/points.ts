@@ -43,6 +43,7 @@ export interface PointTables {
     venueId: string;
     title: string;
     costPoints: number;
+    fromStock: Generated<boolean>;
     code: string;
     status: Generated<Redemption['status']>;
     expiresAt: Date;

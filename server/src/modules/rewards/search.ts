@@ -1,0 +1,75 @@
+import { distanceKm, NEARBY_KM, type Endpoints, type Position } from '@partiu/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { UserContext } from '../../context';
+import { mapPage, readCursor, toPage } from '../../db/paging';
+import type { Handler } from '../../module';
+import { visitedVenueIds } from '../checkIns/visitedVenues';
+import { chordFrom, keyOf, nearest, nearestKey, type Found } from '../discover/nearest';
+import { optionalPhotoUrl } from '../photos/photoUrl';
+import { originOf } from '../points/origin';
+import { rewardsWithVenue } from './catalogue';
+
+const columns = ['name', 'photoIds', 'lat', 'lng'] as const;
+const offersRewards = sql`id in (select venue_id from rewards where active)`;
+
+/** The list has two parts, each nearest first: the venues that the guest has visited, then the others. */
+const place = z.object({ visited: z.boolean(), key: nearestKey });
+
+interface Part {
+  origin?: Position;
+  after?: z.output<typeof nearestKey>;
+  count: number;
+}
+
+async function visitedVenues(ctx: UserContext, { origin, after, count }: Part) {
+  const { rows } = await sql<Found<(typeof columns)[number]>>`
+    select id, chord, ${sql.join(columns.map((column) => sql.ref(column)))}
+    from (
+      select id, ${origin ? chordFrom(origin) : sql`0::float8`} as chord from listings
+      where id = any(${visitedVenueIds(ctx)}) and ${offersRewards}
+    ) as visited
+    join venues using (id)
+    where ${after ? sql`(chord, id) > (${sql.join(after)})` : sql`true`}
+    order by chord, id limit ${count}
+  `.execute(ctx.db);
+  return rows;
+}
+
+async function otherVenues(ctx: UserContext, { origin, after, count }: Part) {
+  if (!origin || count === 0) return [];
+  const conditions = [offersRewards, sql`id <> all(${visitedVenueIds(ctx)})`];
+  return nearest(ctx.db, { ...origin, radius: NEARBY_KM, conditions, after, count }, columns);
+}
+
+export const searchRewards: Handler<Endpoints['searchRewards']> = async (
+  ctx,
+  { cursor, limit, ...position },
+) => {
+  const seen = readCursor(cursor, place);
+  const origin = await originOf(ctx, position);
+  const pastVisited = seen?.visited === false;
+
+  const visited = pastVisited
+    ? []
+    : await visitedVenues(ctx, { origin, after: seen?.key, count: limit + 1 });
+  const others = await otherVenues(ctx, {
+    origin,
+    after: pastVisited ? seen.key : undefined,
+    count: limit + 1 - visited.length,
+  });
+  const page = toPage([...visited, ...others], limit, (venue) => ({
+    visited: visited.includes(venue),
+    key: keyOf(venue),
+  }));
+
+  const rewards = await rewardsWithVenue(ctx)
+    .where(sql<boolean>`active and venue_id = any(${page.items.map(({ id }) => id)})`)
+    .execute();
+  return mapPage(page, (venue) => ({
+    ...venue,
+    photo: optionalPhotoUrl(ctx, venue.photoIds[0], 'thumb'),
+    distanceKm: origin ? distanceKm(origin, venue) : null,
+    rewards: rewards.filter(({ venueId }) => venueId === venue.id),
+  }));
+};
