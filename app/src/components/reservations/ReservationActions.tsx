@@ -1,0 +1,56 @@
+import {
+  canCancel,
+  holdsPlace,
+  HOUR_MS,
+  reservationStatusAt,
+  type Reservation,
+} from '@partiu/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RouteSheet } from '../discover/RouteSheet';
+import { OfflineNote } from '../shell/OfflineNote';
+import { Button, Stack } from '../ui';
+import { CancelButton } from './CancelButton';
+
+export function ReservationActions({ reservation, now }: { reservation: Reservation; now: Date }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [routing, setRouting] = useState(false);
+  const { venue, venueId, partySize, startsAt } = reservation;
+  const stillOn =
+    holdsPlace(reservationStatusAt(reservation, now)) &&
+    now.getTime() < Date.parse(startsAt) + HOUR_MS;
+
+  if (!stillOn)
+    return (
+      <Button
+        size="lg"
+        title={t('reservations.ticket.bookAgain')}
+        onPress={() => navigation.navigate('Reserve', { venueId, partySize })}
+      />
+    );
+
+  return (
+    <Stack gap="xxs">
+      <Button
+        size="lg"
+        icon="navigate"
+        title={t('discover.route.action')}
+        onPress={() => setRouting(true)}
+      />
+      {canCancel(reservation, now) && (
+        <>
+          <CancelButton reservation={reservation} title={t('reservations.cancel.action')} />
+          <OfflineNote />
+        </>
+      )}
+      <RouteSheet
+        open={routing}
+        onClose={() => setRouting(false)}
+        to={venue}
+        address={venue.address}
+      />
+    </Stack>
+  );
+}

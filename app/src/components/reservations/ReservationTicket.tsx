@@ -1,0 +1,79 @@
+import { canCancel, reservationStatusAt, type Reservation } from '@partiu/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatDate } from '../../utils/format';
+import { photoUri } from '../../utils/photoUri';
+import { radius, space } from '../../utils/theme';
+import { Photo, Row, Stack, Text, Ticket } from '../ui';
+import { AfterMidnightNote } from './AfterMidnightNote';
+import { CancelButton } from './CancelButton';
+import { StatusBadge } from './StatusBadge';
+import { ticketFooter } from './ticketFooter';
+
+interface Props {
+  reservation: Reservation;
+  now: Date;
+  /** In a list, it opens the reservation and carries its own Cancel. */
+  inList?: boolean;
+}
+
+export function ReservationTicket({ reservation, now, inList }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, venue, date, slot, partySize } = reservation;
+  const status = reservationStatusAt(reservation, now);
+  const when = `${formatDate(date)} · ${slot}`;
+  const press = inList
+    ? {
+        label: `${venue.name}, ${when}, ${t([`reservations.status.${status}`, 'reservations.status.unknown'])}`,
+        onPress: () => navigation.navigate('Reservation', { id }),
+      }
+    : {};
+
+  const stub = (
+    <>
+      <Row justify="space-between" wrap>
+        <Stack gap="none">
+          <Text variant="subheading">{when}</Text>
+          <Text variant="caption" tone="secondary">
+            {t('reservations.people', { count: partySize })}
+          </Text>
+        </Stack>
+        {inList && canCancel(reservation, now) && (
+          <CancelButton
+            key={id}
+            reservation={reservation}
+            title={t('common.cancel')}
+            size="sm"
+            style={styles.cancel}
+          />
+        )}
+      </Row>
+      <AfterMidnightNote date={date} slot={slot} />
+    </>
+  );
+
+  return (
+    <Ticket {...press} stub={stub} footer={ticketFooter(reservation, now)}>
+      <Row gap="sm">
+        <Photo
+          uri={venue.photo && photoUri(venue.photo, 'thumb')}
+          icon="restaurant"
+          style={styles.photo}
+        />
+        <Stack flex gap="xxs" align="flex-start">
+          <Text variant="subheading" numberOfLines={inList ? 2 : undefined}>
+            {venue.name}
+          </Text>
+          <StatusBadge status={status} />
+        </Stack>
+      </Row>
+    </Ticket>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 56, height: 56, borderRadius: radius.md },
+  cancel: { marginRight: -space.sm },
+});

@@ -1,0 +1,57 @@
+import { isAfterMidnight, shiftDate, type Slot } from '@partiu/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../utils/format';
+import { space } from '../../utils/theme';
+import { Chip, Icon, Row, Stack, Text } from '../ui';
+
+interface Props {
+  date: string;
+  slots: Slot[];
+  value: string | undefined;
+  onChange: (slot: string) => void;
+}
+
+export function SlotChips({ date, slots, value, onChange }: Props) {
+  const { t } = useTranslation();
+  const evening = slots.filter(({ slot }) => !isAfterMidnight(slot));
+  const smallHours = slots.filter(({ slot }) => isAfterMidnight(slot));
+
+  const grid = (part: Slot[]) => (
+    <View style={styles.grid}>
+      {part.map(({ slot, available }) => (
+        <View key={slot} style={styles.cell}>
+          <Chip
+            title={slot}
+            label={available ? slot : t('reservations.form.fullSlot', { slot })}
+            selected={slot === value}
+            disabled={!available}
+            onPress={() => onChange(slot)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <Stack gap="xs" role="radiogroup" aria-label={t('reservations.form.time')}>
+      {evening.length > 0 && grid(evening)}
+      {smallHours.length > 0 && (
+        <>
+          <Row>
+            <Icon name="moon" size={14} tone="secondary" />
+            <Text variant="captionStrong" tone="secondary" flex>
+              {t('reservations.form.smallHours', { day: formatDate(shiftDate(date, 1), 'long') })}
+            </Text>
+          </Row>
+          {grid(smallHours)}
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xxs, rowGap: 2 },
+  cell: { minWidth: '25%', paddingHorizontal: space.xxs },
+});
