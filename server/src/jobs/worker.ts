@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { createDb } from '../db/database';
 import { openPool } from '../db/pool';
 import { lockName } from '../db/transaction';
+import { repeat } from './repeat';
 
 const levels = { error: 'warn', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 const loggerOver = (log: Logger) =>
