@@ -18,8 +18,9 @@ export const limits = {
 
   photoBytes: 25 * 1024 * 1024,
   photoPixels: 64_000_000,
+  photoSide: 20_000,
   /** Unpacked size of a picture that cannot be read piece by piece. */
-  progressivePhotoBytes: 100_000_000,
+  progressivePhotoBytes: 80_000_000,
   photosPerVenue: 10,
   slotsPerVenue: 96,
   spansPerDay: 4,

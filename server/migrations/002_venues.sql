@@ -26,6 +26,7 @@ create table venues (
   state text not null,
   lat double precision not null check (lat between -90 and 90),
   lng double precision not null check (lng between -180 and 180),
+  precision text not null default 'device', -- 'device' once the door itself is marked
   phone text,
   time_zone text not null,
   hours jsonb not null default '{}',

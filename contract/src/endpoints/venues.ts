@@ -4,6 +4,7 @@ import * as field from '../fields';
 import { limits } from '../limits';
 import { weekdays } from '../rules/calendar';
 import { venueRole } from './accounts';
+import { precision } from './addresses';
 
 export const categories = [
   'restaurant',
@@ -41,6 +42,7 @@ export const venue = z.object({
   state: z.string(),
   lat: z.number(),
   lng: z.number(),
+  precision,
   phone: z.string().nullable(),
   timeZone: z.string(),
   hours,
@@ -82,6 +84,8 @@ const venueInput = z.object({
   state: field.state,
   lat: field.latitude,
   lng: field.longitude,
+  /** Where the position came from. One sent without this counts as the door itself. */
+  precision: precision.nullish(),
   phone: field.phone.nullish(),
   timeZone: field.line().optional(),
   hours: hours.optional(),
@@ -103,6 +107,7 @@ const staffMember = z.object({
   emailHint: z.string(),
   createdAt: field.instant,
 });
+export type StaffMember = z.input<typeof staffMember>;
 
 export const venueEndpoints = defineEndpoints({
   createVenue: {

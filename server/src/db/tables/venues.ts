@@ -1,4 +1,12 @@
-import type { Category, Crowd, Hours, Notification, PhotoSize, VenueRole } from '@partiu/contract';
+import type {
+  Category,
+  Crowd,
+  Hours,
+  Notification,
+  PhotoSize,
+  Precision,
+  VenueRole,
+} from '@partiu/contract';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface VenueTables {
@@ -24,6 +32,7 @@ export interface VenueTables {
     state: string;
     lat: number;
     lng: number;
+    precision: Generated<Precision>;
     phone: string | null;
     timeZone: string;
     hours: JSONColumnType<Hours, string | undefined>;

@@ -40,6 +40,8 @@ export async function decodePhoto(file: Buffer) {
   const header = await picture.metadata().catch(unreadable);
   if (header.width * header.height > limits.photoPixels)
     refuse('TOO_LARGE', `A photo has at most ${limits.photoPixels / 1e6} megapixels.`);
+  if (Math.max(header.width, header.height) > limits.photoSide)
+    refuse('TOO_LARGE', `A photo is at most ${limits.photoSide} pixels long.`);
   if (bytesHeldWhole(header) > limits.progressivePhotoBytes)
     refuse('TOO_LARGE', 'A photo this large must not be progressive or interlaced.');
 

@@ -1,4 +1,5 @@
 import {
+  addressLine,
   compareSlots,
   foldText,
   type Endpoints,
@@ -6,10 +7,13 @@ import {
   type ParsedArgs,
 } from '@partiu/contract';
 import type { StaffContext, UserContext } from '../../context';
+import type { Row } from '../../db/database';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
+import { followVenue } from '../events/followVenue';
 import { ownPhotoIds } from '../photos/ownPhotos';
 import { timeZoneAt } from '../postcodes/timeZone';
+import { tellWaitingAtVenue } from '../waitlist/notifyWaiting';
 import { countAffected } from './affected';
 import { reportCrowd } from './reportCrowd';
 import { readVenue } from './readVenue';
@@ -32,6 +36,7 @@ async function toColumns(ctx: UserContext, changes: Changes) {
   const { photos, hours, closedDates, slots, timeZone, ...plain } = changes;
   return {
     ...plain,
+    precision: plain.precision ?? (plain.lat === undefined ? undefined : 'device'),
     searchName: plain.name && foldText(plain.name),
     photoIds: photos && (await ownPhotoIds(ctx, photos)),
     hours: hours && JSON.stringify(tidyHours(hours)),
@@ -41,12 +46,13 @@ async function toColumns(ctx: UserContext, changes: Changes) {
   };
 }
 
-export const createVenue: Handler<Endpoints['createVenue']> = async (ctx, { photos, ...input }) => {
-  const columns = await toColumns(ctx, { photos, ...input });
+export const createVenue: Handler<Endpoints['createVenue']> = async (ctx, input) => {
+  const columns = await toColumns(ctx, input);
+  const { photos, ...given } = input;
   const { id } = await ctx.db
     .insertInto('venues')
     .values({
-      ...input,
+      ...given,
       ...columns,
       searchName: foldText(input.name),
       slots: inNightOrder(input.slots),
@@ -72,6 +78,9 @@ const offerFields = [
   'lng',
 ] as const;
 
+const placeOf = (venue: Row<'venues'>) =>
+  [addressLine(venue), venue.lat, venue.lng, venue.timeZone].join();
+
 async function editVenue(ctx: StaffContext, changes: Changes) {
   const { db, venueId } = ctx;
   if (ctx.role !== 'owner') refuse('FORBIDDEN', 'A host may set only the crowd.');
@@ -94,9 +103,9 @@ async function editVenue(ctx: StaffContext, changes: Changes) {
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  //FOLLOW
+  if (placeOf(after) !== placeOf(before)) await followVenue(ctx, venueId);
   if (!changesOffer) return undefined;
-  //WAITING
+  await tellWaitingAtVenue(ctx, venueId);
   return countAffected(ctx, before, after);
 }
 

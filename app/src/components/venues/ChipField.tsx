@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { ChipRow, FieldNote, Stack, Text } from '../ui';
+
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** Chips with a field's label above them and its note below. */
+export function ChipField({ label, children, ...note }: Props) {
+  return (
+    <Stack gap="xxs">
+      <Text aria-hidden variant="captionStrong" tone="secondary">
+        {label}
+      </Text>
+      <ChipRow wrap label={label}>
+        {children}
+      </ChipRow>
+      <FieldNote {...note} />
+    </Stack>
+  );
+}

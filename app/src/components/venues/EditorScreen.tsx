@@ -1,0 +1,21 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../form';
+import type { Submission } from '../form/useSubmitForm';
+import { Screen } from '../ui';
+
+interface Props extends ComponentProps<typeof Screen> {
+  form: Submission;
+  uploading?: boolean;
+}
+
+export function EditorScreen({ form, uploading, ...screen }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      scroll
+      {...screen}
+      footer={<SubmitButton form={form} title={t('common.save')} disabled={uploading} />}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useManagedVenue, useVenueMode } from '../../hooks/useManagedVenue';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useLeaveStaffMutation } from '../../services/api/venues';
+import { PanelRow } from '../ui';
+import { useRemoval } from './useRemoval';
+
+export function LeaveStaffRow() {
+  const { t } = useTranslation();
+  const { id, name } = useManagedVenue();
+  const venueMode = useVenueMode();
+  const [, changePreferences] = usePreferences();
+  const [leaveStaff] = useLeaveStaffMutation();
+
+  const leave = useRemoval(
+    {
+      title: t('venues.leave.question', { name }),
+      message: t('venues.leave.message'),
+      confirmTitle: t('venues.leave.action'),
+    },
+    async () => {
+      await leaveStaff({ id }).unwrap();
+      venueMode.leave();
+      changePreferences({ managedVenueId: null });
+    },
+  );
+
+  return (
+    <PanelRow
+      icon="exit"
+      tone="danger"
+      title={t('venues.leave.action')}
+      disabled={leave.busy}
+      onPress={leave.run}
+    />
+  );
+}

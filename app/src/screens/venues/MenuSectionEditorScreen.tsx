@@ -1,0 +1,102 @@
+import { endpoints, type MenuSection } from '@partiu/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FormTextField, useSubmitForm } from '../../components/form';
+import { Button, Chip } from '../../components/ui';
+import { ChipField } from '../../components/venues/ChipField';
+import { EditorScreen } from '../../components/venues/EditorScreen';
+import { OwnMenu } from '../../components/venues/OwnerView';
+import { useRemoval } from '../../components/venues/useRemoval';
+import { useManagedVenue } from '../../hooks/useManagedVenue';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  useCreateMenuSectionMutation,
+  useDeleteMenuSectionMutation,
+  useUpdateMenuSectionMutation,
+} from '../../services/api/venues';
+
+const usualSections = ['snacks', 'starters', 'mains', 'cocktails', 'drinks', 'desserts'] as const;
+
+export function MenuSectionEditorScreen({ route }: ScreenProps<'MenuSectionEditor'>) {
+  const { t } = useTranslation();
+  return (
+    <OwnMenu title={t('venues.menu.title')}>
+      {(sections) => (
+        <SectionForm
+          sections={sections}
+          section={sections.find(({ id }) => id === route.params?.id)}
+        />
+      )}
+    </OwnMenu>
+  );
+}
+
+function SectionForm({ sections, section }: { sections: MenuSection[]; section?: MenuSection }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const venue = useManagedVenue();
+  const [createSection] = useCreateMenuSectionMutation();
+  const [updateSection] = useUpdateMenuSectionMutation();
+  const [deleteSection] = useDeleteMenuSectionMutation();
+
+  const removal = useRemoval(
+    {
+      title: t('venues.menu.deleteQuestion', { name: section?.name }),
+      message: t('venues.menu.deleteSectionHint', { count: section?.items.length ?? 0 }),
+      confirmTitle: t('common.delete'),
+    },
+    async () => {
+      if (section) await deleteSection({ id: section.id }).unwrap();
+      navigation.goBack();
+    },
+  );
+  const form = useSubmitForm({
+    schema: endpoints.createMenuSection.input,
+    defaultValues: { name: section?.name ?? '' },
+    send: ({ name }) =>
+      (section
+        ? updateSection({ id: section.id, name })
+        : createSection({ id: venue.id, name })
+      ).unwrap(),
+    onSaved: () => navigation.goBack(),
+    askBeforeLeaving: !removal.busy,
+  });
+  const suggestions = usualSections
+    .map((usual) => t(`venues.menu.usual.${usual}`))
+    .filter((suggestion) => !sections.some(({ name }) => name === suggestion));
+
+  return (
+    <EditorScreen
+      title={t(section ? 'venues.menu.editSection' : 'venues.menu.newSection')}
+      form={form}
+    >
+      <FormTextField
+        autoFocus={!section}
+        control={form.control}
+        name="name"
+        label={t('venues.menu.sectionName')}
+        onSubmitEditing={form.submit}
+      />
+      {!section && suggestions.length > 0 && (
+        <ChipField label={t('venues.menu.suggestions')}>
+          {suggestions.map((name) => (
+            <Chip
+              key={name}
+              title={name}
+              onPress={() => form.setValue('name', name, { shouldValidate: true })}
+            />
+          ))}
+        </ChipField>
+      )}
+      {section && (
+        <Button
+          variant="ghostDanger"
+          icon="trash-outline"
+          title={t('venues.menu.deleteSection')}
+          loading={removal.busy}
+          onPress={removal.run}
+        />
+      )}
+    </EditorScreen>
+  );
+}

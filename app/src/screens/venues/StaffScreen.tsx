@@ -1,0 +1,70 @@
+import type { StaffMember } from '@partiu/contract';
+import { useTranslation } from 'react-i18next';
+import { usePullToRefresh } from '../../components/query';
+import { Avatar, IconButton, Notice, Panel, PanelRow, Screen } from '../../components/ui';
+import { InviteForm } from '../../components/venues/InviteForm';
+import { OwnerView } from '../../components/venues/OwnerView';
+import { useRemoval } from '../../components/venues/useRemoval';
+import { useManagedVenue } from '../../hooks/useManagedVenue';
+import { useListStaffQuery, useRemoveStaffMutation } from '../../services/api/venues';
+
+export function StaffScreen() {
+  const { t } = useTranslation();
+  const query = useListStaffQuery({ id: useManagedVenue().id });
+  const pullToRefresh = usePullToRefresh(query);
+  const title = t('venues.staff.title');
+
+  return (
+    <OwnerView title={title} query={query}>
+      {({ items: hosts }) => (
+        <Screen scroll title={title} {...pullToRefresh}>
+          <Notice
+            icon="people"
+            title={hosts.length === 0 ? t('venues.staff.empty') : undefined}
+            message={t('venues.staff.may')}
+          />
+          {hosts.length > 0 && (
+            <Panel title={t('venues.staff.count', { count: hosts.length })}>
+              {hosts.map((host) => (
+                <HostRow key={host.id} host={host} />
+              ))}
+            </Panel>
+          )}
+          <InviteForm />
+        </Screen>
+      )}
+    </OwnerView>
+  );
+}
+
+function HostRow({ host }: { host: StaffMember }) {
+  const { t } = useTranslation();
+  const [removeStaff] = useRemoveStaffMutation();
+  const name = host.name || host.emailHint;
+  const removal = useRemoval(
+    {
+      title: t('venues.staff.removeQuestion', { name }),
+      message: t('venues.staff.removeHint'),
+      confirmTitle: t('common.remove'),
+    },
+    () => removeStaff({ id: host.id }).unwrap(),
+  );
+
+  return (
+    <PanelRow
+      leading={<Avatar name={host.name} size={40} />}
+      title={name}
+      subtitle={host.name && host.emailHint}
+      trailing={
+        <IconButton
+          variant="plain"
+          icon="trash-outline"
+          tone="danger"
+          label={`${t('common.remove')} ${name}`}
+          loading={removal.busy}
+          onPress={removal.run}
+        />
+      }
+    />
+  );
+}

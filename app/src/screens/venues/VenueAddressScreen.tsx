@@ -1,0 +1,60 @@
+import { endpoints, type Venue } from '@partiu/contract';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PlaceFields } from '../../components/addresses/PlaceFields';
+import { Panel, PanelRow } from '../../components/ui';
+import { EditorScreen } from '../../components/venues/EditorScreen';
+import { OwnVenue } from '../../components/venues/OwnerView';
+import { useVenueForm } from '../../components/venues/useVenueForm';
+import { zoneChoices } from '../../components/venues/zoneChoices';
+
+const schema = endpoints.createVenue.input.pick({
+  cep: true,
+  street: true,
+  number: true,
+  district: true,
+  city: true,
+  state: true,
+  lat: true,
+  lng: true,
+  precision: true,
+  timeZone: true,
+});
+
+export function VenueAddressScreen() {
+  const { t } = useTranslation();
+  return (
+    <OwnVenue title={t('venues.address.title')}>
+      {(venue) => <AddressForm venue={venue} />}
+    </OwnVenue>
+  );
+}
+
+function AddressForm({ venue }: { venue: Venue }) {
+  const { t } = useTranslation();
+  // A zone left as it was is not sent, so that the server can follow a move.
+  const form = useVenueForm(schema, venue, ({ timeZone, ...place }) =>
+    timeZone === venue.timeZone ? place : { ...place, timeZone },
+  );
+  const { value: zone, onChange: setZone } = useController({
+    control: form.control,
+    name: 'timeZone',
+  }).field;
+
+  return (
+    <EditorScreen title={t('venues.address.title')} form={form}>
+      <PlaceFields form={form} kind="door" />
+      <Panel title={t('venues.address.zone')} hint={t('venues.address.zoneHint')}>
+        {zoneChoices(venue.timeZone).map(({ id, name, offset }) => (
+          <PanelRow
+            key={id}
+            title={t(`venues.zones.${name}`)}
+            subtitle={offset}
+            selected={id === zone}
+            onPress={() => setZone(id)}
+          />
+        ))}
+      </Panel>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { endpoints, limits, type Venue } from '@partiu/contract';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Notice, Panel, PanelRow, Stepper, SwitchRow } from '../../components/ui';
+import { EditorScreen } from '../../components/venues/EditorScreen';
+import { OwnVenue } from '../../components/venues/OwnerView';
+import { mostSlotsInADay } from '../../components/venues/slotRange';
+import { SlotsField } from '../../components/venues/SlotsField';
+import { useVenueForm } from '../../components/venues/useVenueForm';
+
+const SMALL_PARTY = 4;
+
+const schema = endpoints.createVenue.input.pick({
+  slots: true,
+  slotCapacity: true,
+  maxParty: true,
+  autoApproveUpTo: true,
+});
+
+export function VenueTablesScreen() {
+  const { t } = useTranslation();
+  return (
+    <OwnVenue title={t('venues.tables.title')}>{(venue) => <TablesForm venue={venue} />}</OwnVenue>
+  );
+}
+
+function TablesForm({ venue }: { venue: Venue }) {
+  const { t } = useTranslation();
+  const form = useVenueForm(schema, venue);
+  const { control } = form;
+  const slots = useController({ control, name: 'slots' }).field;
+  const capacity = useController({ control, name: 'slotCapacity' }).field;
+  const party = useController({ control, name: 'maxParty' }).field;
+  const autoApprove = useController({ control, name: 'autoApproveUpTo' }).field;
+  const offered = mostSlotsInADay(slots.value, venue.hours);
+
+  return (
+    <EditorScreen title={t('venues.tables.title')} form={form}>
+      <SlotsField value={slots.value} onChange={slots.onChange} />
+      <Panel title={t('venues.tables.howMany')}>
+        <CountRow
+          title={t('venues.tables.capacity')}
+          value={capacity.value}
+          onChange={capacity.onChange}
+          max={limits.slotCapacity}
+        />
+        <CountRow
+          title={t('venues.tables.party')}
+          value={party.value}
+          onChange={party.onChange}
+          max={limits.partySize}
+        />
+      </Panel>
+      {offered > 0 ? (
+        <Notice
+          icon="calculator"
+          title={t('venues.tables.total', { count: offered * capacity.value })}
+          message={t('venues.tables.totalHint', {
+            slots: t('venues.tables.slots', { count: offered }),
+            tables: t('venues.tables.count', { count: capacity.value }),
+          })}
+        />
+      ) : (
+        <Notice tone="warning" message={t('venues.tables.noneOffered')} />
+      )}
+      <Panel title={t('venues.tables.approval')}>
+        <SwitchRow
+          title={t('venues.tables.autoApprove')}
+          subtitle={t('venues.tables.autoApproveHint')}
+          value={!!autoApprove.value}
+          onChange={(on) => autoApprove.onChange(on ? Math.min(SMALL_PARTY, party.value) : null)}
+        />
+        {!!autoApprove.value && (
+          <CountRow
+            title={t('venues.tables.autoApproveUpTo')}
+            value={Math.min(autoApprove.value, party.value)}
+            onChange={autoApprove.onChange}
+            max={party.value}
+          />
+        )}
+      </Panel>
+    </EditorScreen>
+  );
+}
+
+interface CountProps {
+  title: string;
+  value: number;
+  onChange: (value: number) => void;
+  max: number;
+}
+
+function CountRow({ title, ...count }: CountProps) {
+  return <PanelRow title={title} trailing={<Stepper label={title} min={1} {...count} />} />;
+}
