@@ -16,13 +16,14 @@ create table events (
   lng double precision not null,
   cancelled_at timestamptz(3),
   cancel_reason text,
+  reminded boolean not null default false,
   qr_secret text not null default gen_random_uuid()::text || gen_random_uuid()::text,
   created_at timestamptz(3) not null,
   check (confirmed_count <= capacity)
 );
-create index on events (date, lat, lng) where cancelled_at is null;
+create index on events (date, lat, lng, starts_at) include (id, venue_id) where cancelled_at is null;
 create index on events (venue_id, starts_at, id);
-create index on events (starts_at);
+create index on events (starts_at) where not reminded;
 create index on events (poster_id) where poster_id is not null;
 
 create table rsvps (
@@ -32,7 +33,6 @@ create table rsvps (
   full_name text,
   phone text,
   arrived_at timestamptz(3),
-  reminded boolean not null default false,
   created_at timestamptz(3) not null,
   unique (event_id, user_id)
 );

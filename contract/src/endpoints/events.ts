@@ -35,6 +35,8 @@ const eventDetail = eventSummary.extend({
   /** False while it follows the venue's address. */
   hasOwnAddress: z.boolean(),
   cancelReason: z.string().nullable(),
+  /** What the caller gave for the door, if they are on the list. */
+  myEntry: z.object({ fullName: z.string().nullable(), phone: z.string().nullable() }).nullable(),
 });
 export type EventDetail = z.input<typeof eventDetail>;
 
@@ -117,7 +119,7 @@ export const eventEndpoints = defineEndpoints({
     summary: 'Edit an event. A new time or place notifies its list',
     input: eventInput.partial(),
     output: eventDetail,
-    errors: ['EVENT_IN_PAST', 'EVENT_CANCELLED', 'CAPACITY_BELOW_LIST'],
+    errors: ['EVENT_IN_PAST', 'EVENT_CANCELLED', 'EVENT_OVER', 'CAPACITY_BELOW_LIST'],
   },
   cancelEvent: {
     method: 'POST',
@@ -126,7 +128,7 @@ export const eventEndpoints = defineEndpoints({
     summary: 'Cancel an event and notify its list',
     input: z.object({ reason: field.text(limits.note).optional() }),
     output: eventDetail,
-    errors: ['EVENT_CANCELLED'],
+    errors: ['EVENT_CANCELLED', 'EVENT_OVER'],
   },
   duplicateEvent: {
     method: 'POST',
@@ -158,7 +160,7 @@ export const eventEndpoints = defineEndpoints({
     path: '/events/:id/door-list',
     access: 'staff',
     summary: "An event's whole list, by name",
-    output: field.pageOf(doorEntry),
+    output: field.pageOf(doorEntry).extend({ event: eventSummary }),
   },
   setDoorArrival: {
     method: 'PUT',

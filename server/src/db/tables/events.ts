@@ -20,6 +20,7 @@ export interface EventTables {
     lng: number;
     cancelledAt: Date | null;
     cancelReason: string | null;
+    reminded: Generated<boolean>;
     qrSecret: GeneratedAlways<string>;
     createdAt: Date;
   };
@@ -30,7 +31,6 @@ export interface EventTables {
     fullName: string | null;
     phone: string | null;
     arrivedAt: Date | null;
-    reminded: Generated<boolean>;
     createdAt: Date;
   };
 }
