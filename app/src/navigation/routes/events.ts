@@ -1,4 +1,8 @@
-import { NotFoundScreen } from '../../screens/shell/NotFoundScreen';
+import { DoorListScreen } from '../../screens/events/DoorListScreen';
+import { EventEditorScreen } from '../../screens/events/EventEditorScreen';
+import { EventScreen } from '../../screens/events/EventScreen';
+import { EventsScreen } from '../../screens/events/EventsScreen';
+import { ManageEventsScreen } from '../../screens/events/ManageEventsScreen';
 import type { RouteTable } from '../routeTable';
 
 export type EventsParams = {
@@ -10,9 +14,9 @@ export type EventsParams = {
 };
 
 export const eventsRoutes: RouteTable<EventsParams> = {
-  Events: { path: 'events', component: NotFoundScreen },
-  Event: { path: 'events/:id', component: NotFoundScreen },
-  ManageEvents: { path: 'manage/events', component: NotFoundScreen, access: 'staff' },
-  EventEditor: { path: 'manage/events/edit', component: NotFoundScreen, access: 'staff' },
-  DoorList: { path: 'manage/events/:eventId/door', component: NotFoundScreen, access: 'staff' },
+  Events: { path: 'events', component: EventsScreen },
+  Event: { path: 'events/:id', component: EventScreen },
+  ManageEvents: { path: 'manage/events', component: ManageEventsScreen, access: 'staff' },
+  EventEditor: { path: 'manage/events/edit', component: EventEditorScreen, access: 'staff' },
+  DoorList: { path: 'manage/events/:eventId/door', component: DoorListScreen, access: 'staff' },
 };

@@ -1,0 +1,45 @@
+import { eventPhase, type EventSummary } from '@partiu/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { formatCountdown } from '../../utils/format';
+import { Row, Text, Ticket } from '../ui';
+import { StatusBadge } from './EventBadges';
+import { EventLine } from './EventLine';
+import { eventWhen } from './eventText';
+
+/** A guest's place on a list. */
+export function ListTicket({ event }: { event: EventSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const phase = eventPhase(event, now);
+  const status = phase === 'upcoming' || phase === 'running' ? 'going' : phase;
+  const countdown = formatCountdown(event.startsAt, now);
+  const footers = {
+    upcoming: { title: t('events.starts', { countdown }), icon: 'time-outline' },
+    running: { title: t('events.status.running'), icon: 'radio' },
+    over: null,
+    cancelled: null,
+  } as const;
+
+  return (
+    <Ticket
+      label={[event.name, event.venueName, t(`events.status.${status}`)].join(', ')}
+      onPress={() => navigation.navigate('Event', { id: event.id })}
+      footer={footers[phase]}
+      stub={
+        <Row wrap justify="space-between">
+          <Text variant="bodyStrong">{eventWhen(event, now)}</Text>
+          <StatusBadge status={status} />
+        </Row>
+      }
+    >
+      <EventLine event={event}>
+        <Text variant="caption" tone="secondary" numberOfLines={2} flex>
+          {event.venueName}
+        </Text>
+      </EventLine>
+    </Ticket>
+  );
+}

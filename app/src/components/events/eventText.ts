@@ -1,0 +1,47 @@
+import { isAfterMidnight, serviceDayOf, type EventSummary } from '@partiu/contract';
+import { i18n } from '../../i18n';
+import { formatDate, formatDay, formatMoney, formatNumber } from '../../utils/format';
+
+/** Picks a plural, and writes the number with its separators. */
+export const counted = (count: number) => ({ count, number: formatNumber(count) });
+
+export const entryPrice = (cents: number) =>
+  cents === 0 ? i18n.t('events.free') : formatMoney(cents);
+
+export function priceRange({ priceTiers }: EventSummary) {
+  if (priceTiers.length === 0) return i18n.t('events.noPrice');
+  const prices = priceTiers.map(({ priceCents }) => priceCents);
+  const [from, to] = [entryPrice(Math.min(...prices)), entryPrice(Math.max(...prices))];
+  return from === to ? from : i18n.t('events.priceRange', { from, to });
+}
+
+/** An answer kept offline can outlive the `today` that came with it. */
+function venueToday({ today, startsAt, localStartsAt }: EventSummary, now: Date) {
+  const untilStart = Date.parse(startsAt) - now.getTime();
+  const wallClock = new Date(Date.parse(`${localStartsAt}:00Z`) - untilStart).toISOString();
+  const byPhone = serviceDayOf(wallClock.slice(0, 16));
+  return byPhone > today ? byPhone : today;
+}
+
+const eventDay = (event: EventSummary, now: Date) => formatDay(event.date, venueToday(event, now));
+
+export const clockTime = ({ localStartsAt }: EventSummary) => localStartsAt.slice(11);
+
+/** `23:00`, or `00:30 (early Sat)` for a party of Friday night. */
+export function eventTime(event: EventSummary) {
+  const time = clockTime(event);
+  const weekday = formatDate(event.localStartsAt.slice(0, 10), 'weekday');
+  return isAfterMidnight(time) ? i18n.t('events.nightOf', { time, weekday }) : time;
+}
+
+export const eventWhen = (event: EventSummary, now: Date) =>
+  `${eventDay(event, now)} · ${eventTime(event)}`;
+
+/** Portuguese writes its weekdays in lower case, even where they open a line. */
+export const sentenceCase = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+
+/** `Today`, `Tomorrow`, and after that the date in full. */
+export function dayHeading(event: EventSummary, now: Date) {
+  const day = eventDay(event, now);
+  return day === formatDate(event.date) ? sentenceCase(formatDate(event.date, 'long')) : day;
+}
