@@ -1,10 +1,16 @@
 import type { Stage } from '../server/stage';
 import { signInPeople, type SeedStep } from './cast';
+import { seedEvents } from './events';
+import { seedPoints } from './points';
+import { seedReservations } from './reservations';
 import { seedHost, seedVenues } from './venues';
 
 const steps: SeedStep[] = [
   // In order: a step may build on what the earlier ones made.
   seedHost,
+  seedEvents,
+  seedReservations,
+  seedPoints,
 ];
 
 export async function seed(stage: Stage) {
