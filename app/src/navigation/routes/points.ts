@@ -1,26 +1,63 @@
-import { NotFoundScreen } from '../../screens/shell/NotFoundScreen';
+import { ownerOnly } from '../../components/points/OwnerOnly';
+import { ChallengesScreen } from '../../screens/points/ChallengesScreen';
+import { CheckInScreen } from '../../screens/points/CheckInScreen';
+import { ConfirmCodeScreen } from '../../screens/points/ConfirmCodeScreen';
+import { EventQrScreen } from '../../screens/points/EventQrScreen';
+import { ManageChallengesScreen } from '../../screens/points/ManageChallengesScreen';
+import { ManageRewardsScreen } from '../../screens/points/ManageRewardsScreen';
+import { NewChallengeScreen } from '../../screens/points/NewChallengeScreen';
+import { PointsHistoryScreen } from '../../screens/points/PointsHistoryScreen';
+import { RedemptionScreen } from '../../screens/points/RedemptionScreen';
+import { RedemptionsScreen } from '../../screens/points/RedemptionsScreen';
+import { RewardEditorScreen } from '../../screens/points/RewardEditorScreen';
+import { RewardsScreen } from '../../screens/points/RewardsScreen';
+import { VenueQrScreen } from '../../screens/points/VenueQrScreen';
 import type { RouteTable } from '../routeTable';
 
 export type PointsParams = {
   CheckIn: undefined;
   Rewards: undefined;
+  Challenges: undefined;
   PointsHistory: undefined;
+  Redemptions: undefined;
   Redemption: { id: string };
   VenueQr: undefined;
   EventQr: { eventId: string };
   ManageChallenges: undefined;
+  NewChallenge: undefined;
   ManageRewards: undefined;
+  RewardEditor: { id?: string } | undefined;
   ConfirmCode: undefined;
 };
 
 export const pointsRoutes: RouteTable<PointsParams> = {
-  CheckIn: { path: 'check-in', component: NotFoundScreen },
-  Rewards: { path: 'rewards', component: NotFoundScreen },
-  PointsHistory: { path: 'points', component: NotFoundScreen, access: 'signedIn' },
-  Redemption: { path: 'redemptions/:id', component: NotFoundScreen, access: 'signedIn' },
-  VenueQr: { path: 'manage/qr', component: NotFoundScreen, access: 'staff' },
-  EventQr: { path: 'manage/events/:eventId/qr', component: NotFoundScreen, access: 'staff' },
-  ManageChallenges: { path: 'manage/challenges', component: NotFoundScreen, access: 'staff' },
-  ManageRewards: { path: 'manage/rewards', component: NotFoundScreen, access: 'staff' },
-  ConfirmCode: { path: 'manage/confirm-code', component: NotFoundScreen, access: 'staff' },
+  CheckIn: { path: 'check-in', component: CheckInScreen },
+  Rewards: { path: 'rewards', component: RewardsScreen },
+  Challenges: { path: 'challenges', component: ChallengesScreen, access: 'signedIn' },
+  PointsHistory: { path: 'points', component: PointsHistoryScreen, access: 'signedIn' },
+  Redemptions: { path: 'redemptions', component: RedemptionsScreen, access: 'signedIn' },
+  Redemption: { path: 'redemptions/:id', component: RedemptionScreen, access: 'signedIn' },
+  VenueQr: { path: 'manage/qr', component: VenueQrScreen, access: 'staff' },
+  EventQr: { path: 'manage/events/:eventId/qr', component: EventQrScreen, access: 'staff' },
+  ManageChallenges: {
+    path: 'manage/challenges',
+    component: ownerOnly(ManageChallengesScreen),
+    access: 'staff',
+  },
+  NewChallenge: {
+    path: 'manage/challenges/new',
+    component: ownerOnly(NewChallengeScreen),
+    access: 'staff',
+  },
+  ManageRewards: {
+    path: 'manage/rewards',
+    component: ownerOnly(ManageRewardsScreen),
+    access: 'staff',
+  },
+  RewardEditor: {
+    path: 'manage/rewards/edit',
+    component: ownerOnly(RewardEditorScreen),
+    access: 'staff',
+  },
+  ConfirmCode: { path: 'manage/confirm-code', component: ConfirmCodeScreen, access: 'staff' },
 };

@@ -1,0 +1,36 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { radius } from '../../utils/theme';
+import { QueryView, type Query } from '../query/QueryView';
+import { Button, Skeleton } from '../ui';
+import { RotatingQr, type QrBatch } from './RotatingQr';
+
+/** A batch lasts half an hour. Asking every minute keeps nearly all of that in hand for an outage. */
+export const TOP_UP = { pollingInterval: 60_000 };
+
+export function DoorQr({ query }: { query: Query<QrBatch> & { fulfilledTimeStamp?: number } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  return (
+    <>
+      <QueryView query={query} skeleton={<Skeleton height={350} radius={radius.xl} />}>
+        {(batch) =>
+          focused && (
+            <RotatingQr
+              batch={batch}
+              receivedAt={query.fulfilledTimeStamp ?? 0}
+              onRetry={() => void query.refetch()}
+            />
+          )
+        }
+      </QueryView>
+      <Button
+        variant="secondary"
+        icon="gift-outline"
+        title={t('points.confirm.link')}
+        onPress={() => navigation.navigate('ConfirmCode')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Challenge } from '@partiu/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useEndChallengeMutation } from '../../services/api/points';
+import { Badge, Button, Card, Divider, Row, Text, useConfirm, useToast } from '../ui';
+import { ChallengeHeading } from './ChallengeHeading';
+import { describeEnd } from './challengeWords';
+import { formatPts } from './formatPoints';
+
+export function ManagedChallenge({ challenge }: { challenge: Challenge }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [endChallenge, { isLoading }] = useEndChallengeMutation();
+  const { id, title, rewardPoints } = challenge;
+
+  const end = useAction(async () => {
+    const agreed = await confirm({
+      title: t('points.manageChallenges.endTitle', { title }),
+      message: t('points.manageChallenges.endMessage'),
+      confirmTitle: t('points.manageChallenges.endConfirm'),
+      variant: 'danger',
+    });
+    if (!agreed) return;
+    await endChallenge({ id }).unwrap();
+    toast.success(t('points.manageChallenges.ended'));
+  });
+
+  return (
+    <Card>
+      <ChallengeHeading challenge={challenge} />
+      <Divider />
+      <Row wrap>
+        <Badge tone="points" title={`+${formatPts(rewardPoints)}`} />
+        <Text variant="caption" tone="secondary" style={styles.end}>
+          {describeEnd(challenge) ?? t('points.manageChallenges.noEnd')}
+        </Text>
+        <Button
+          size="sm"
+          variant="ghostDanger"
+          title={t('points.manageChallenges.end')}
+          label={t('points.manageChallenges.endNamed', { title })}
+          loading={isLoading}
+          disabled={end.offline}
+          onPress={end.run}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ end: { flexGrow: 1, flexBasis: 60 } });

@@ -1,0 +1,98 @@
+import { CHECK_IN_POINTS, QR_BUCKET_MS, type Answer, type Endpoints } from '@partiu/contract';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { useNow } from '../../hooks/useNow';
+import { failureSentence } from '../../i18n/sentences';
+import { layout, space } from '../../utils/theme';
+import { EmptyState, makeStyles, Notice, ProgressBar, Stack, Text, useTheme } from '../ui';
+import { formatPoints } from './formatPoints';
+
+export type QrBatch = Answer<Endpoints['getVenueQr']>;
+
+/** The light margin that a scanner needs around the pattern, in dark mode too. */
+const QUIET_ZONE = space.xxl;
+
+interface Props {
+  batch: QrBatch;
+  /** When the batch came, by the phone's clock. Only the time since then is trusted. */
+  receivedAt: number;
+  onRetry: () => void;
+}
+
+/** The screen stays awake for as long as this is mounted. */
+export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const side = Math.min(width - 2 * layout.gutter, height * 0.45);
+
+  const serverNow = Date.parse(batch.serverTime) + Math.max(0, useNow(1000).getTime() - receivedAt);
+  const current = batch.codes
+    .map(({ payload, validFrom }) => ({
+      payload,
+      leftMs: Date.parse(validFrom) + QR_BUCKET_MS - serverNow,
+    }))
+    .find(({ leftMs }) => leftMs > 0);
+
+  if (!current) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title={t('points.qr.ranOutTitle')}
+        message={t('points.qr.ranOutMessage')}
+        action={{ title: t('common.retry'), onPress: onRetry }}
+      />
+    );
+  }
+
+  const seconds = Math.ceil(current.leftMs / 1000);
+  return (
+    <Stack gap="md" justify="center" style={styles.fill}>
+      {!!batch.closedBecause && (
+        <Notice tone="warning" message={failureSentence({ code: batch.closedBecause })} />
+      )}
+      <View
+        accessible
+        role="img"
+        aria-label={t('points.qr.label', { name: batch.name })}
+        style={styles.paper}
+      >
+        <QRCode
+          value={current.payload}
+          size={side - 2 * QUIET_ZONE}
+          color={colors.qrInk}
+          backgroundColor={colors.qrPaper}
+        />
+      </View>
+      <Stack gap="xs" style={styles.countdown}>
+        <ProgressBar label={t('points.qr.countdown')} value={seconds} max={QR_BUCKET_MS / 1000} />
+        <Text variant="caption" tone="secondary" align="center" style={styles.digits}>
+          {t('points.qr.next', { seconds })}
+        </Text>
+      </Stack>
+      {!batch.closedBecause && (
+        <Text variant="subheading" align="center">
+          {t('points.qr.invite', { points: formatPoints(CHECK_IN_POINTS) })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadows }) => ({
+  fill: { flexGrow: 1 },
+  paper: {
+    alignSelf: 'center',
+    padding: QUIET_ZONE,
+    borderRadius: radius.xl,
+    backgroundColor: colors.qrPaper,
+    boxShadow: shadows.card,
+  },
+  countdown: { alignSelf: 'center', width: '60%' },
+  digits: { fontVariant: ['tabular-nums'] },
+}));

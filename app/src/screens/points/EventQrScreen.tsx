@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { DoorQr, TOP_UP } from '../../components/points/DoorQr';
+import { Screen } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetEventQrQuery } from '../../services/api/points';
+
+export function EventQrScreen({ route }: ScreenProps<'EventQr'>) {
+  const { t } = useTranslation();
+  const query = useGetEventQrQuery({ id: route.params.eventId }, TOP_UP);
+  return (
+    <Screen
+      scroll
+      background="wash"
+      title={t('points.qr.title')}
+      subtitle={query.currentData?.name}
+    >
+      <DoorQr query={query} />
+    </Screen>
+  );
+}

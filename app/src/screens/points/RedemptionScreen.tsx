@@ -1,0 +1,59 @@
+import type { Redemption } from '@partiu/contract';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { CodeTicket, useCodeStatus } from '../../components/points/CodeTicket';
+import { formatPoints } from '../../components/points/formatPoints';
+import { useOpenCodes } from '../../components/points/useOpenCodes';
+import { QueryView } from '../../components/query';
+import { Button, Screen, SkeletonList, Text } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetRedemptionQuery } from '../../services/api/points';
+
+const WATCH_EVERY_MS = 4000;
+
+export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const query = useGetRedemptionQuery({ id });
+  // So that a code opens offline even if it has only ever been seen in the list.
+  const listed = useOpenCodes().find((code) => code.id === id);
+
+  return (
+    <Screen scroll title={t('points.codes.one')}>
+      <QueryView
+        query={{ ...query, currentData: query.currentData ?? listed }}
+        skeleton={<SkeletonList shape="ticket" count={1} />}
+      >
+        {(redemption) => <Code redemption={redemption} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Code({ redemption }: { redemption: Redemption }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, venueId, costPoints } = redemption;
+  const status = useCodeStatus(redemption);
+  // The ticket turns to "used" in the guest's hand as the venue confirms it.
+  const watching = useIsFocused() && status === 'issued';
+  useGetRedemptionQuery(
+    { id },
+    { skip: !watching, pollingInterval: WATCH_EVERY_MS, refetchOnMountOrArgChange: false },
+  );
+
+  return (
+    <>
+      <CodeTicket large redemption={redemption} />
+      <Text tone="secondary" align="center">
+        {t(`points.codes.note.${status}`, { points: formatPoints(costPoints) })}
+      </Text>
+      <Button
+        variant="secondary"
+        icon="storefront-outline"
+        title={t('points.codes.openVenue')}
+        onPress={() => navigation.navigate('Venue', { id: venueId })}
+      />
+    </>
+  );
+}
