@@ -4,10 +4,15 @@ import type { DeviceServices } from '@partiu/app/src/services/device';
 import { prepareZXingModule } from 'barcode-detector';
 import scannerWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { installStandInCamera } from './standInCamera';
 
 // Both libraries would otherwise fetch their WebAssembly from a CDN.
 setWasmUrl(lottieWasm);
 prepareZXingModule({ overrides: { locateFile: () => scannerWasm } });
+
+// Only `npm run dev` serves the doors' codes, and a browser has a camera only on localhost or HTTPS.
+const doorsPort = process.env.EXPO_PUBLIC_DOORS_PORT;
+if (doorsPort && isSecureContext) installStandInCamera(`http://127.0.0.1:${doorsPort}`);
 
 export const device: DeviceServices = {
   secureStorage: {

@@ -1,16 +1,20 @@
 import type { Stage } from '../server/stage';
 import { signInPeople, type SeedStep } from './cast';
+import { seedDiscover } from './discover';
 import { seedEvents } from './events';
 import { seedPoints } from './points';
 import { seedReservations } from './reservations';
+import { seedReviews } from './reviews';
 import { seedHost, seedVenues } from './venues';
 
 const steps: SeedStep[] = [
   // In order: a step may build on what the earlier ones made.
   seedHost,
+  seedDiscover,
   seedEvents,
   seedReservations,
   seedPoints,
+  seedReviews,
 ];
 
 export async function seed(stage: Stage) {
