@@ -1,4 +1,6 @@
-import { NotFoundScreen } from '../../screens/shell/NotFoundScreen';
+import { DiscoverScreen } from '../../screens/discover/DiscoverScreen';
+import { FavouritesScreen } from '../../screens/discover/FavouritesScreen';
+import { VenueScreen } from '../../screens/discover/VenueScreen';
 import type { RouteTable } from '../routeTable';
 
 export type DiscoverParams = {
@@ -8,7 +10,7 @@ export type DiscoverParams = {
 };
 
 export const discoverRoutes: RouteTable<DiscoverParams> = {
-  Discover: { path: '', component: NotFoundScreen },
-  Venue: { path: 'venues/:id', component: NotFoundScreen },
-  Favourites: { path: 'favourites', component: NotFoundScreen, access: 'signedIn' },
+  Discover: { path: '', component: DiscoverScreen },
+  Venue: { path: 'venues/:id', component: VenueScreen },
+  Favourites: { path: 'favourites', component: FavouritesScreen, access: 'signedIn' },
 };

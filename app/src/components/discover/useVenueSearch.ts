@@ -1,0 +1,62 @@
+import type { Category } from '@partiu/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { format } from 'date-fns/format';
+import { useEffect, useState } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useOrigin } from '../../hooks/useOrigin';
+import { useRefreshInView } from '../../hooks/useRefreshInView';
+import { useSearchVenuesInfiniteQuery } from '../../services/api/discover';
+import type { Filters } from './filters';
+
+const TYPING_PAUSE_MS = 250;
+const FRESH_MS = 60_000;
+
+/** What the person is looking for on Discover, and the venues that answer it. */
+export function useVenueSearch() {
+  const area = useOrigin();
+  const now = useNow();
+  const [typed, setTyped] = useState('');
+  const [settled, setSettled] = useState('');
+  const [category, setCategory] = useState<Category>();
+  const [filters, setFilters] = useState<Filters>({});
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const { origin, radius } = area;
+  const { table, ...others } = filters;
+  const wanted = { q: settled || undefined, category, ...others, ...table };
+  const query = useSearchVenuesInfiniteQuery(
+    origin ? { lat: origin.lat, lng: origin.lng, radius, ...wanted } : skipToken,
+  );
+
+  // Crowds and free tables change by the minute. A longer list would cost a request for each page.
+  useRefreshInView(() => {
+    const isStale = Date.now() - (query.startedTimeStamp ?? Infinity) > FRESH_MS;
+    if (isStale && query.currentData?.pages.length === 1) void query.refetch();
+  }, FRESH_MS);
+
+  return {
+    ...area,
+    query,
+    typed,
+    setTyped,
+    category,
+    setCategory,
+    filters,
+    setFilters,
+    narrowed: Object.values(wanted).some(Boolean),
+    /** The wall clock of the venues around, or the phone's until the server has given it. */
+    localNow: query.data?.pages[0]?.localNow ?? format(now, "yyyy-MM-dd'T'HH:mm"),
+    clear() {
+      setTyped('');
+      setSettled('');
+      setCategory(undefined);
+      setFilters({});
+    },
+  };
+}
+
+export type VenueSearch = ReturnType<typeof useVenueSearch>;
