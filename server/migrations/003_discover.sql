@@ -79,8 +79,8 @@ begin
   from unnest(new.slots) as slot;
 
   insert into listings values (
-    new.id, point(new.lng, new.lat), new.max_party, new.category,
-    new.crowd, new.crowd_updated_at, new.search_name, new.time_zone,
+    new.id, point(round(new.lng::numeric, 12), round(new.lat::numeric, 12)), -- so that no square underflows
+    new.max_party, new.category, new.crowd, new.crowd_updated_at, new.search_name, new.time_zone,
     coalesce(open_cells, never), coalesce(slot_cells & open_cells, slot_cells, never)
   );
   return null;

@@ -28,13 +28,16 @@ export interface Search extends Position {
   count: number;
 }
 
+// PostgreSQL raises an error for a number too small to square, where JavaScript gives zero.
+const rounded = (value: number) => Number(value.toFixed(12));
+
 /** A listing's exact distance. No index serves it. */
 export const chordFrom = ({ lat, lng }: Position) =>
-  sql`chord_between(place[1], place[0], ${lat}, ${lng})`;
+  sql`chord_between(place[1], place[0], ${rounded(lat)}, ${rounded(lng)})`;
 
 /** Listings nearest first on a flat map of degrees: quick, and only roughly the true order. */
 export const roughlyNearest = ({ lat, lng }: Position, count: number) =>
-  sql`select * from listings order by place <-> point(${lng}, ${lat}) limit ${sql.lit(count)}`;
+  sql`select * from listings order by place <-> point(${rounded(lng)}, ${rounded(lat)}) limit ${sql.lit(count)}`;
 
 /**
  * The nearest listed venues inside the radius that meet the conditions. Fewer than `count` means all.
@@ -48,12 +51,12 @@ export async function nearest<Column extends keyof Row<'venues'>>(
   { radius, conditions, indexed, after, count, ...origin }: Search,
   columns: readonly Column[],
 ): Promise<Found<Column>[]> {
-  const edge = 2 * Math.sin(radius / EARTH_RADIUS_KM / 2);
+  const edge = 2 * Math.sin(rounded(radius) / EARTH_RADIUS_KM / 2);
   const chord = chordFrom(origin);
   const unseen = after ? sql`(${chord}, id) > (${sql.join(after)})` : sql`true`;
   const matches = sql.join([...conditions, unseen], sql` and `);
   const within = (reach: unknown) =>
-    sql`place <@ (select box_around(${origin.lat}, ${origin.lng}, ${reach}))`;
+    sql`place <@ (select box_around(${rounded(origin.lat)}, ${rounded(origin.lng)}, ${reach}))`;
   const everyMatch = sql`select id, ${chord} as chord from listings where ${matches}`;
 
   const { rows } = await sql<Found<Column>>`
