@@ -6,6 +6,20 @@ const chromium = ['chromium', 'chromium-browser', 'google-chrome']
   .find((path) => path !== null);
 if (!chromium) throw new Error('The browser tests need Chromium on PATH.');
 
+// Chromium draws its address bar's pop-ups for every new context, at a second of CPU each. Naming
+// features replaces Playwright's own list, so those that would use the network are repeated here.
+const unwanted = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'MediaRouter',
+  'DialMediaRouteProvider',
+  'OptimizationHints',
+  'Translate',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'browser',
   globalSetup: './browser/support/exportApp.ts',
@@ -17,6 +31,6 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromium },
+    launchOptions: { executablePath: chromium, args: [`--disable-features=${unwanted}`] },
   },
 });
