@@ -10,7 +10,7 @@ export function databaseUrl(name: OwnDatabase | 'postgres'): string {
   return url.href;
 }
 
-async function administer(statement: string, values?: string[]) {
+export async function administer(statement: string, values?: string[]) {
   const pool = openPool(databaseUrl('postgres'));
   return pool.query(statement, values).finally(() => pool.end());
 }
