@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { i18n } from '.';
 import { asFailure } from '../services/api';
 
@@ -9,7 +9,7 @@ export const failureSentence = (error: unknown) =>
 const isEmpty = (input: unknown) => input == null || input === '' || Number.isNaN(input);
 
 /** What to show under a field that a schema of the contract turned down. */
-export function issueSentence(issue: z.core.$ZodRawIssue) {
+export function issueSentence(issue: z.core.$ZodRawIssue | z.core.$ZodIssue) {
   const { t } = i18n;
   if (isEmpty(issue.input)) return t('errors.fields.required');
 
@@ -38,3 +38,18 @@ export function issueSentence(issue: z.core.$ZodRawIssue) {
       return t('errors.fields.invalid');
   }
 }
+
+/** The contract words a few issues for API clients, as lower-case fragments of English. */
+const isForApiClients = (message: string) => /^[a-z]/.test(message);
+
+/** The same check, with every issue in the person's language. A form's own sentences are kept. */
+export const withSentences = <Output, Input>(schema: z.ZodType<Output, Input>) =>
+  z.custom<Input>().transform(async (values, check) => {
+    const result = await schema.safeParseAsync(values, { error: issueSentence, reportInput: true });
+    if (result.success) return result.data;
+    for (const issue of result.error.issues) {
+      const message = isForApiClients(issue.message) ? issueSentence(issue) : issue.message;
+      check.addIssue({ code: 'custom', path: issue.path, message });
+    }
+    return z.NEVER;
+  });

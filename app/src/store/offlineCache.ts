@@ -33,7 +33,7 @@ export const offlineCache = createSlice({
   reducers: {
     answerKept(state, { payload }: PayloadAction<KeptAnswer>) {
       const answers = state.answers.filter(({ key }) => key !== payload.key);
-      if (payload.json.length <= MAX_CHARACTERS / 4) answers.push(payload);
+      if (payload.json.length <= MAX_CHARACTERS / 2) answers.push(payload);
       while (answers.length > MAX_ANSWERS || totalSize(answers) > MAX_CHARACTERS) dropOne(answers);
       state.answers = answers;
     },

@@ -4,7 +4,7 @@ import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { issueSentence } from '../../i18n/sentences';
+import { withSentences } from '../../i18n/sentences';
 import type { Failure } from '../../services/api';
 
 interface Options<Input extends FieldValues, Output, Saved> {
@@ -34,7 +34,7 @@ export function useSubmitForm<Input extends FieldValues, Output, Saved>({
   beforeSignIn,
 }: Options<Input, Output, Saved>) {
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema, { error: issueSentence }),
+    resolver: zodResolver(withSentences(schema)),
     defaultValues,
   });
   const [failure, setFailure] = useState<Failure | null>(null);

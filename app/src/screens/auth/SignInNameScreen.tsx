@@ -7,17 +7,19 @@ import { SignInStep } from '../../components/auth/SignInStep';
 import { TermsConsent } from '../../components/auth/TermsConsent';
 import { FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
 import { Button } from '../../components/ui';
-import { useMe } from '../../hooks/useMe';
 import { useSignOut } from '../../hooks/useSignOut';
+import type { ScreenProps } from '../../navigation/types';
 import { useUpdateMeMutation } from '../../services/api/session';
+import { useAppStore } from '../../store/hooks';
 
 const schema = z.object({
   displayName: field.line(),
   acceptTerms: z.boolean().pipe(z.literal(true)),
 });
 
-export function SignInNameScreen() {
+export function SignInNameScreen({ navigation }: ScreenProps<'SignInName'>) {
   const { t } = useTranslation();
+  const store = useAppStore();
   const signOut = useSignOut();
   const [updateMe] = useUpdateMeMutation();
   const form = useSubmitForm({
@@ -29,7 +31,11 @@ export function SignInNameScreen() {
   const consent = useController({ control: form.control, name: 'acceptTerms' });
 
   // The ways out are finishing and signing out: Back would skip the terms.
-  usePreventRemove(useMe()?.displayName === '', () => void form.trigger());
+  usePreventRemove(true, ({ data }) => {
+    // Read from the store, because the move on can come before this screen has been redrawn.
+    if (store.getState().session.user?.displayName === '') void form.trigger();
+    else navigation.dispatch(data.action);
+  });
 
   return (
     <SignInStep
