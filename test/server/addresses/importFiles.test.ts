@@ -54,6 +54,8 @@ test.each(
     'a title row': (text) => `Planilha1\n${text}`,
     'headers in capitals': (text) => text.replace(/^[a-z].*/, (header) => header.toUpperCase()),
     'no leading zeros': (text) => text.replace(/^0/gm, ''),
+    'CEPs with an exponent': (text) =>
+      text.replace(/^\d{8}/gm, (cep) => Number(cep).toExponential(7)),
     'hyphens in CEPs': (text) => text.replace(/^(\d{5})(\d{3}),/gm, '$1-$2,'),
     'an empty last column': (text) => text.replaceAll('\n', ',\n'),
     'decomposed accents': (text) => text.normalize('NFD'),
@@ -79,10 +81,10 @@ test('the summary counts what was skipped, and says why and where', async () => 
   });
   expect(summary.split('\n')).toEqual([
     'CEPs with coordinates: 1 taken, 6 skipped',
-    '  1: not a CEP (first in p.csv, line 3)',
-    '  1: no coordinates (first in p.csv, line 4)',
+    '  1: not a CEP in plain digits (first in p.csv, line 3)',
+    '  1: coordinates that are missing or not plain numbers (first in p.csv, line 4)',
     '  2: coordinates outside Brazil (first in p.csv, line 5)',
-    '  1: not an IBGE municipality code (first in p.csv, line 7)',
+    '  1: not an IBGE municipality code of 7 digits (first in p.csv, line 7)',
     '  1: the wrong number of columns (first in p.csv, line 8)',
     'municipalities: 1 taken, 1 skipped',
     '  1: over 100 km from where the town is known to be (first in m.csv, line 3)',
@@ -116,8 +118,8 @@ test('lookups answer during an import, and one that is cut off leaves nothing', 
   const lookUp = (cep) => outcome(server.nobody.lookUpCep({ cep }));
   let meanwhile;
   const dyingBeforeCommit = (client) => ({
-    query(statement) {
-      if (statement !== 'commit') return client.query(statement);
+    query(statement, values) {
+      if (statement !== 'commit') return client.query(statement, values);
       return Promise.all([lookUp('05901000'), lookUp('87360000')]).then((answers) => {
         meanwhile = answers;
         return client.query('select pg_terminate_backend(pg_backend_pid())');

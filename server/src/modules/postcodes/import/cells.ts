@@ -6,13 +6,13 @@ import Papa from 'papaparse';
 export const reasons = {
   columns: 'the wrong number of columns',
   leading: 'a line above the first row',
-  cep: 'not a CEP',
+  cep: 'not a CEP in plain digits',
   range: 'a range that ends before it starts',
-  municipality: 'not an IBGE municipality code',
+  municipality: 'not an IBGE municipality code of 7 digits',
   name: 'no name',
   locality: 'a city that cities.csv and states.csv do not list',
   id: 'not an id',
-  noPosition: 'no coordinates',
+  noPosition: 'coordinates that are missing or not plain numbers',
   abroad: 'coordinates outside Brazil',
   farSeat: 'over 100 km from where the town is known to be',
 } as const;
@@ -27,6 +27,10 @@ export const cellsOf = (line: string, delimiter: string): string[] =>
 /** A whole number, also as a spreadsheet formats one: `3550308.0`, `3.550.308`, `'01001000`. */
 export function toInteger(cell = ''): number | undefined {
   if (/^\d{1,9}$/.test(cell)) return Number(cell);
+  // With fewer digits than the exponent calls for, the spreadsheet has rounded the number.
+  const [, units = '', decimals = '', exponent] = /^(\d)[.,](\d+)E\+0?(\d)$/i.exec(cell) ?? [];
+  if (decimals.length >= Number(exponent))
+    return Number(units + decimals.slice(0, Number(exponent)));
   const digits = cell
     .trim()
     .replace(/[.,]0{1,2}$/, '')

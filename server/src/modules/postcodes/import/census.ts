@@ -71,7 +71,7 @@ export function census(staging: Staging) {
       if (!municipality) return reasons.municipality;
       if (typeof position === 'string') return position;
 
-      const street = streetParts.join(' ');
+      const street = streetParts[2]?.trim() ? streetParts.join(' ') : '';
       const key = `${cep}\n${municipality}\n${street}\n${district}`;
       const group = groups.get(key) ?? { cep, municipality, street, district, lats: [], lngs: [] };
       groups.set(key, group);

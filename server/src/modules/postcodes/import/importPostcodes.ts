@@ -75,7 +75,7 @@ export async function importPostcodes(
     );
     // Two imports at once take turns.
     await client.query('lock table postcodes in share row exclusive mode');
-    await staging.createTables();
+    await staging.prepare();
     const tallies = await stageFiles(staging, paths, onRead);
     const placeholders = await mergeStaged(client);
     await client.query('commit');

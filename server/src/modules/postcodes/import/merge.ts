@@ -59,7 +59,7 @@ const MERGE_NAMES = `
   ${upsert('postcodes', 'staged_postcodes', ['cep'], ['municipality', 'authority', 'street', 'district', 'street_key'])};
   truncate staged_postcodes`;
 
-/** Names are most of an import, so each batch is indexed while the next one is being read. */
+/** Names are most of an import, so each batch is merged while the next one is being read. */
 export const mergeNames = (client: ClientBase) => client.query(MERGE_NAMES);
 
 /** Moves what was staged into the real tables, and returns how many points are placeholders. */

@@ -1,6 +1,7 @@
 import { finished } from 'node:stream/promises';
 import type { ClientBase } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
+import { KnownCeps } from './knownCeps';
 import { mergeNames } from './merge';
 
 const COLUMNS = {
@@ -18,34 +19,45 @@ type StagedTable = keyof typeof COLUMNS;
 /** How COPY spells it. */
 export const NULL = '\\N';
 
-const BATCH_CHARACTERS = 500_000;
+const BATCH_BYTES = 1_000_000;
 
-/** Temporary `staged_*` tables, filled by COPY in batches while the next batch is being read. */
+/** Sends rows by COPY, a batch at a time, while the next batch is being read. */
 export class Staging {
-  private batches = new Map<StagedTable, string>();
-  private characters = 0;
+  private readonly known = new KnownCeps();
+  private readonly text = new Map<string, string>();
+  private batch = new Map<string, Buffer[]>();
+  private batchBytes = 0;
   private sending: Promise<void> = Promise.resolve();
 
   constructor(private readonly client: ClientBase) {}
 
-  async createTables() {
+  async prepare() {
+    await this.known.load(this.client);
     for (const [table, columns] of Object.entries(COLUMNS)) {
       await this.client.query(`create temporary table staged_${table} (${columns}) on commit drop`);
     }
   }
 
-  add(table: StagedTable, values: (string | number)[]) {
-    const row = `${values.join('\t')}\n`;
-    this.batches.set(table, (this.batches.get(table) ?? '') + row);
-    this.characters += row.length;
+  add(table: StagedTable, values: [key: number, ...rest: (string | number)[]]) {
+    // A CEP seen for the first time has nothing to merge with, and goes straight in at half the cost.
+    const target = table === 'postcodes' && this.known.add(values[0]) ? table : `staged_${table}`;
+    this.text.set(target, `${this.text.get(target) ?? ''}${values.join('\t')}\n`);
   }
 
   /** Waits for the batch before, so at most two are in memory. */
   async sendIfFull() {
-    if (this.characters >= BATCH_CHARACTERS) await this.send();
+    // Text that is encoded at once dies young, which keeps the heap small.
+    for (const [table, rows] of this.text) {
+      const bytes = Buffer.from(rows);
+      this.batch.set(table, [...(this.batch.get(table) ?? []), bytes]);
+      this.batchBytes += bytes.length;
+    }
+    this.text.clear();
+    if (this.batchBytes >= BATCH_BYTES) await this.send();
   }
 
   async finish() {
+    await this.sendIfFull();
     await this.send();
     await this.sending;
   }
@@ -57,17 +69,19 @@ export class Staging {
 
   private async send() {
     await this.sending;
-    this.sending = this.copy(this.batches);
+    this.sending = this.copy(this.batch);
     // The failure is thrown where `sending` is next awaited.
     this.sending.catch(() => {});
-    this.batches = new Map();
-    this.characters = 0;
+    this.batch = new Map();
+    this.batchBytes = 0;
   }
 
-  private async copy(batches: Map<StagedTable, string>) {
-    for (const [table, rows] of batches) {
-      await finished(this.client.query(copyFrom(`copy staged_${table} from stdin`)).end(rows));
-      if (table === 'postcodes') await mergeNames(this.client);
+  private async copy(batch: Map<string, Buffer[]>) {
+    for (const [table, rows] of batch) {
+      await finished(
+        this.client.query(copyFrom(`copy ${table} from stdin`)).end(Buffer.concat(rows)),
+      );
     }
+    if (batch.has('staged_postcodes')) await mergeNames(this.client);
   }
 }
