@@ -4,7 +4,7 @@ import { useController, useFormState, useWatch, type UseFormReturn } from 'react
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../form';
-import { Row, Stack } from '../ui';
+import { Row, Stack, TextField } from '../ui';
 import { CepField } from './CepField';
 import { CitySuggestions } from './CitySuggestions';
 import type { PlaceForm, PlaceValues } from './placeValues';
@@ -35,6 +35,7 @@ export function PlaceFields<Values extends PlaceValues, Output>({
   const { control } = form;
   const { t } = useTranslation();
   const cep = useController({ control, name: 'cep' });
+  const state = useController({ control, name: 'state' });
   const [city = '', lat, lng, precision] = useWatch({
     control,
     name: ['city', 'lat', 'lng', 'precision'],
@@ -42,23 +43,35 @@ export function PlaceFields<Values extends PlaceValues, Output>({
   const { errors } = useFormState({ control });
   const place = usePlacePosition(form);
   const [suggesting, setSuggesting] = useState(false);
-  const typedByHand = useRef(new Set<Filled>());
+  const fromCep = useRef(new Set<Filled>());
   const inCepField = useRef(false);
   const position = lat == null || lng == null ? null : { lat, lng };
 
   function fill(name: Filled, value: string) {
-    typedByHand.current.delete(name);
+    fromCep.current.delete(name);
     form.setValue(name, value, { shouldDirty: true });
     form.clearErrors(name);
-    setSuggesting(false);
+    if (name === 'city') setSuggesting(false);
   }
 
+  /** What a CEP leaves open stays as it was, unless an earlier CEP put it there. */
   function takeCep(found: FoundCep | null) {
+    const streetAndCity = () => form.getValues(['street', 'city']).join();
+    const before = streetAndCity();
     for (const name of FILLED_BY_CEP) {
-      if (found?.[name] || !typedByHand.current.has(name)) fill(name, found?.[name] ?? '');
+      if (found?.[name] || fromCep.current.has(name)) fill(name, found?.[name] ?? '');
+      if (found?.[name]) fromCep.current.add(name);
     }
-    place.moved(found?.street === form.getValues('street') ? (found ?? undefined) : undefined);
+    if (streetAndCity() === before) place.reworded();
+    else place.moved(found && found.street === form.getValues('street') ? found : undefined);
     if (found && inCepField.current) form.setFocus(found.street ? 'number' : 'street');
+  }
+
+  function typedIn(name: Filled) {
+    fromCep.current.delete(name);
+    setSuggesting(name === 'city');
+    if (name === 'city' || name === 'state') place.moved();
+    else place.reworded();
   }
 
   const typing = (name: Filled) => ({
@@ -67,12 +80,7 @@ export function PlaceFields<Values extends PlaceValues, Output>({
     label: t(`addresses.fields.${name}`),
     autoCapitalize: 'words' as const,
     autoCorrect: false,
-    onChangeText() {
-      typedByHand.current.add(name);
-      setSuggesting(name === 'city');
-      if (name === 'city' || name === 'state') place.moved();
-      else place.reworded();
-    },
+    onChangeText: () => typedIn(name),
   });
 
   const thenOn = (name: keyof PlaceValues) =>
@@ -88,7 +96,7 @@ export function PlaceFields<Values extends PlaceValues, Output>({
         ref={cep.field.ref}
         autoFocus={autoFocus}
         value={cep.field.value ?? ''}
-        error={cep.fieldState.error?.message}
+        error={cep.fieldState.error && t('errors.fields.cep')}
         hint={t('addresses.cep.hint')}
         unknownMessage={t('addresses.cep.unknown')}
         onChangeText={(masked) => cep.field.onChange(masked || null)}
@@ -96,24 +104,22 @@ export function PlaceFields<Values extends PlaceValues, Output>({
         onBlur={() => (inCepField.current = false)}
         onAnswer={takeCep}
       />
-      <FormTextField {...typing('street')} {...thenOn('number')} autoComplete="address-line1" />
-      <Row gap="sm" align="flex-start">
-        <FormTextField
-          control={control}
-          name="number"
-          label={t('addresses.fields.number')}
-          keyboardType="numbers-and-punctuation"
-          {...thenOn('district')}
-          style={styles.narrow}
-        />
-        <FormTextField {...typing('district')} {...thenOn('city')} style={styles.wide} />
-      </Row>
+      {/* The city comes first, so that the keyboard does not cover its suggestions. */}
       <Row gap="sm" align="flex-start">
         <FormTextField {...typing('city')} {...thenOn('state')} style={styles.wide} />
-        <FormTextField
-          {...typing('state')}
+        <TextField
+          ref={state.field.ref}
+          label={t('addresses.fields.state')}
+          value={state.field.value ?? ''}
+          error={state.fieldState.error && t('addresses.fields.stateExample')}
           autoCapitalize="characters"
+          autoCorrect={false}
           maxLength={2}
+          {...thenOn('street')}
+          onChangeText={(text) => {
+            state.field.onChange(text);
+            typedIn('state');
+          }}
           style={styles.narrow}
         />
       </Row>
@@ -125,9 +131,22 @@ export function PlaceFields<Values extends PlaceValues, Output>({
             fill('city', picked.city);
             fill('state', picked.state);
             place.moved();
+            form.setFocus('street');
           }}
         />
       )}
+      <FormTextField {...typing('street')} {...thenOn('number')} autoComplete="address-line1" />
+      <Row gap="sm" align="flex-start">
+        <FormTextField
+          control={control}
+          name="number"
+          label={t('addresses.fields.number')}
+          keyboardType="numbers-and-punctuation"
+          {...thenOn('district')}
+          style={styles.narrow}
+        />
+        <FormTextField {...typing('district')} style={styles.wide} />
+      </Row>
       {children}
       <PositionPanel
         kind={kind}
