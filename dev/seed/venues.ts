@@ -1,3 +1,4 @@
+import { categories } from '@partiu/contract';
 import pMap from 'p-map';
 import type { Stage } from '../server/stage';
 import { dishPhoto, venuePhoto, type DishArt } from './art';
@@ -9,7 +10,8 @@ import { logins } from './logins';
 import { cycle, seededRandom } from './random';
 
 const TEST_OWNER_VENUES = 2;
-const VENUES_PER_OWNER = 4;
+/** Pictures take most of the seed's time, so only the first venues get a third one. */
+const FULL_GALLERIES = 8;
 
 function memoised<Key, Value>(make: (key: Key) => Value) {
   const made = new Map<Key, Value>();
@@ -39,11 +41,15 @@ async function writeMenu(owner: Actor, venueId: string, venue: SampleVenue) {
   }
 }
 
-async function openVenue(owner: Actor, sample: SampleVenue) {
+async function openVenue(owner: Actor, sample: SampleVenue, photoCount: number) {
   const { look, crowd, ...details } = sample;
-  const photos = await pMap(look.scenes, (_, index) => upload(owner, venuePhoto(sample, index)), {
-    concurrency: 1,
-  });
+  const photos = await pMap(
+    look.scenes.slice(0, photoCount),
+    (_, index) => upload(owner, venuePhoto(sample, index)),
+    {
+      concurrency: 1,
+    },
+  );
   const { id } = await owner.createVenue({ ...details, photos });
   await writeMenu(owner, id, sample);
   const { affected, ...venue } = await owner.updateVenue({ id, published: true, crowd });
@@ -53,14 +59,13 @@ async function openVenue(owner: Actor, sample: SampleVenue) {
 export async function seedVenues(stage: Stage, testOwner: Actor): Promise<Cast['venues']> {
   const owners = await signInAll(stage, 'owner', ownerNames);
   // Venues of one category share their dish photos, so giving them one owner saves uploads.
-  const others = sampleVenues
-    .slice(TEST_OWNER_VENUES)
-    .sort((a, b) => a.category.localeCompare(b.category));
-  const ownerOf = (venue: SampleVenue) =>
-    others.includes(venue)
-      ? cycle(owners, Math.floor(others.indexOf(venue) / VENUES_PER_OWNER))
-      : testOwner;
-  return pMap(sampleVenues, (venue) => openVenue(ownerOf(venue), venue), { concurrency: 6 });
+  const ownerOf = ({ category }: SampleVenue, index: number) =>
+    index < TEST_OWNER_VENUES ? testOwner : cycle(owners, categories.indexOf(category));
+  return pMap(
+    sampleVenues,
+    (venue, index) => openVenue(ownerOf(venue, index), venue, index < FULL_GALLERIES ? 3 : 2),
+    { concurrency: 6 },
+  );
 }
 
 export const seedHost: SeedStep = async (_stage, { owner, venues }) => {

@@ -50,6 +50,4 @@ export const ownerNames = [
   'Jorge Assunção',
   'Vera Lacerda',
   'Fábio Guedes',
-  'Denise Paiva',
-  'Roberto Sampaio',
 ];

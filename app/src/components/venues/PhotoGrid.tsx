@@ -15,7 +15,7 @@ export function PhotoGrid({ photos, onChange }: Props) {
   const styles = useStyles();
 
   return (
-    <Row wrap gap="none" justify="space-between" style={styles.grid}>
+    <View style={styles.grid}>
       {photos.map((url, index) => {
         const number = index + 1;
         const picture = {
@@ -60,12 +60,17 @@ export function PhotoGrid({ photos, onChange }: Props) {
           </Card>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ radius, space }) => ({
-  grid: { rowGap: space.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.sm,
+  },
   whole: { width: '100%' },
   half: { width: '48.3%', overflow: 'hidden' },
   cover: { aspectRatio: 1.7, borderRadius: radius.lg },

@@ -12,6 +12,7 @@ import {
   SegmentedTabs,
   useListPadding,
 } from '../../components/ui';
+import { ListCell } from '../../components/venues/ListCell';
 import { ItemLine } from '../../components/venues/menu/ItemLine';
 import { menuLines, type MenuLine, type Sorting } from '../../components/venues/menu/menuLines';
 import { SectionLine } from '../../components/venues/menu/SectionLine';
@@ -92,6 +93,7 @@ function MenuOutline({ sections }: { sections: MenuSection[] }) {
       <FlashList
         data={menuLines(sections, search, sorting)}
         renderItem={renderLine}
+        CellRendererComponent={ListCell}
         keyExtractor={(line) => line.id}
         getItemType={(line) => line.kind}
         contentContainerStyle={padding}

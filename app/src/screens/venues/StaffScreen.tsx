@@ -20,7 +20,7 @@ export function StaffScreen() {
         <Screen scroll title={title} {...pullToRefresh}>
           <Notice
             icon="people"
-            title={hosts.length === 0 ? t('venues.staff.empty') : undefined}
+            title={t(hosts.length === 0 ? 'venues.staff.empty' : 'venues.staff.summary')}
             message={t('venues.staff.may')}
           />
           {hosts.length > 0 && (

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { decodePhoto } from './decodePhoto';
 
-const CARD_SIDE = 800;
+const CARD_SIDE = 750;
 const CARD_BYTES = 40_000;
 const THUMB_SIDE = 240;
 

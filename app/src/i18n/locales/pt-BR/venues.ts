@@ -53,7 +53,7 @@ export const venues = {
     photo: 'Coloque uma foto de capa',
     hours: 'Diga quando a casa abre',
     menu: 'Comece o cardápio',
-    door: 'Marque onde fica a porta',
+    door: 'Marque a entrada no mapa',
     tables_zero: 'A casa vai aparecer sem aceitar reservas. Para mudar, abra Mesas e reservas.',
     tables_one: 'Dá para reservar {{count}} mesa por dia. Para mudar, abra Mesas e reservas.',
     tables_other:
@@ -61,7 +61,7 @@ export const venues = {
   },
   publish: {
     action: 'Publicar',
-    whereIsDoor: 'Onde fica a porta?',
+    whereIsDoor: 'Onde fica a entrada?',
     anyway: 'Publicar com esta posição',
     done: 'Sua casa está no ar!',
     doneHint: 'Quem está por perto já consegue te achar.',
