@@ -8,6 +8,7 @@ export const palette = {
     border: '#E2E8F0',
     brand: '#3B82F6',
     link: '#2563EB',
+    dangerText: '#B91C1C',
   },
   dark: {
     background: '#0F0F1A',
@@ -17,6 +18,7 @@ export const palette = {
     border: '#334155',
     brand: '#60A5FA',
     link: '#60A5FA',
+    dangerText: '#FCA5A5',
   },
   gradient: ['#60A5FA', '#2563EB'],
 } as const;

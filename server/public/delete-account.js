@@ -21,6 +21,7 @@ function onSubmit(form, next, work) {
     const button = form.querySelector('button');
     button.disabled = true;
     problem.textContent = '';
+    button.before(problem);
     try {
       await work(emailStep.elements.email.value);
       form.hidden = true;

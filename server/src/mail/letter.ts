@@ -35,7 +35,13 @@ export function renderLetter(letter: Letter, { publicUrl, operator }: Settings):
     to: letter.to,
     subject: letter.title,
     text: paragraphs.filter(Boolean).join('\n\n'),
-    html: Mustache.render(layout, { ...letter, action, operator, colour: palette.light }),
+    html: Mustache.render(layout, {
+      ...letter,
+      action,
+      publicUrl,
+      operator,
+      colour: palette.light,
+    }),
     attachments: letter.attachments,
   };
 }

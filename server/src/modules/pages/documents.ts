@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../../context';
-import { readTemplate, serverPath } from '../../serverPath';
+import { readTemplate } from '../../serverPath';
 import { languageOf, sendPage } from './sendPage';
 import { pageWording } from './wording';
 
@@ -10,7 +9,6 @@ const translated = (name: string) => ({
   en: readTemplate(`${name}.en`),
 });
 const deletionForm = readTemplate('deleteAccount');
-const deletionScript = readFileSync(serverPath('public', 'delete-account.js'));
 
 const documents = [
   ['/privacy', 'privacy', translated('privacy')],
@@ -26,7 +24,4 @@ export function serveDocuments(http: FastifyInstance, { settings }: Services): v
       return sendPage(reply, settings, templates[language], { title: pageWording[language][name] });
     });
   }
-  http.get('/delete-account.js', { schema: { hide: true } }, (_, reply) =>
-    reply.type('text/javascript').send(deletionScript),
-  );
 }
