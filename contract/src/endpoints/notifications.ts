@@ -6,6 +6,8 @@ const notification = z.object({
   id: z.string(),
   userId: z.string(),
   kind: z.enum(['reservation', 'event', 'reward']),
+  /** What happened, such as `approved` or `reminder`. The list may grow. */
+  topic: z.string(),
   refId: z.string(),
   title: z.string(),
   body: z.string(),

@@ -23,7 +23,7 @@ export function ChoiceRow<Value extends string>({
       <PanelRow
         icon={icon}
         title={title}
-        value={options.find((option) => option.value === value)?.title}
+        subtitle={options.find((option) => option.value === value)?.title}
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={title}>

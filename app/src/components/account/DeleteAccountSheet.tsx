@@ -25,6 +25,7 @@ export function DeleteAccountSheet({ me, open, onClose }: Props) {
   const toast = useToast();
   const dispatch = useAppDispatch();
   const [deleteMe] = useDeleteMeMutation();
+  const owned = me.venues.filter(({ role }) => role === 'owner').map(({ name }) => name);
   const { run, busy, offline } = useAction(async () => {
     await deleteMe().unwrap();
     dispatch(signedOut({ expired: false }));
@@ -46,16 +47,13 @@ export function DeleteAccountSheet({ me, open, onClose }: Props) {
           </Row>
         ))}
       </Stack>
-      {me.venues
-        .filter(({ role }) => role === 'owner')
-        .map(({ id, name }) => (
-          <Notice
-            key={id}
-            tone="warning"
-            icon="storefront"
-            message={t('account.deletion.venue', { name })}
-          />
-        ))}
+      {owned.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="storefront"
+          message={t('account.deletion.venues', { count: owned.length, names: owned.join(', ') })}
+        />
+      )}
       <Stack gap="xs">
         <OfflineNote />
         <Button

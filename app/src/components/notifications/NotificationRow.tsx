@@ -2,13 +2,27 @@ import type { Notification } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { formatAge } from '../../utils/format';
-import { Badge, Card, IconTile, makeStyles, Row, Stack, Text } from '../ui';
+import type { Tone } from '../../utils/theme';
+import { Badge, Card, IconTile, makeStyles, Row, Stack, Text, type IconName } from '../ui';
 
-const looks = {
+type Look = { icon: IconName; tone: Tone };
+
+const kindLooks: Record<Notification['kind'], Look> = {
   reservation: { icon: 'restaurant', tone: 'brand' },
   event: { icon: 'musical-notes', tone: 'brand' },
   reward: { icon: 'gift', tone: 'points' },
-} as const;
+};
+
+const calledOff: Look = { icon: 'close-circle', tone: 'danger' };
+const topicLooks: Record<string, Look> = {
+  approved: { icon: 'checkmark-circle', tone: 'success' },
+  place_opened: { icon: 'flash', tone: 'success' },
+  declined: calledOff,
+  called_off: calledOff,
+  cancelled: calledOff,
+  reminder: { icon: 'alarm', tone: 'brand' },
+  unanswered: { icon: 'hourglass', tone: 'warning' },
+};
 
 interface Props {
   notification: Notification;
@@ -17,7 +31,7 @@ interface Props {
 }
 
 export function NotificationRow({
-  notification: { kind, title, body, link, createdAt },
+  notification: { kind, topic, title, body, link, createdAt },
   isNew,
   now,
 }: Props) {
@@ -29,10 +43,10 @@ export function NotificationRow({
     <Card
       label={[isNew && t('account.notifications.new'), title, body, age].filter(Boolean).join(', ')}
       onPress={() => openLink(link)}
-      style={isNew && styles.fresh}
+      style={!isNew && styles.read}
     >
       <Row gap="sm" align="flex-start">
-        <IconTile icon={looks[kind].icon} tone={isNew ? looks[kind].tone : 'neutral'} />
+        <IconTile {...(topicLooks[topic] ?? kindLooks[kind])} />
         <Stack flex gap="xxs">
           <Text variant="bodyStrong">{title}</Text>
           <Text tone="secondary">{body}</Text>
@@ -48,4 +62,6 @@ export function NotificationRow({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({ fresh: { borderColor: colors.brand } }));
+const useStyles = makeStyles(({ colors }) => ({
+  read: { backgroundColor: colors.background, borderColor: colors.border, boxShadow: 'none' },
+}));

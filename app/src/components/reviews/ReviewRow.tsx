@@ -52,7 +52,7 @@ export function ReviewRow({ review, children }: { review: Review; children?: Rea
               {t('account.reviews.venueReply')}
             </Text>
           </Row>
-          <Text tone="secondary">{review.reply}</Text>
+          <Text>{review.reply}</Text>
         </Stack>
       )}
       {children}
@@ -60,8 +60,8 @@ export function ReviewRow({ review, children }: { review: Review; children?: Rea
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ radius, space, tones }) => ({
   heading: { marginRight: -space.xs },
   byline: { rowGap: 0 },
-  reply: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colors.background },
+  reply: { padding: space.sm, borderRadius: radius.sm, backgroundColor: tones.neutral.background },
 }));

@@ -19,7 +19,7 @@ export const account: typeof portuguese = {
     contact: 'For reservations and lists',
   },
   groups: {
-    mine: 'Yours',
+    mine: 'You',
     venue: 'Venue mode',
     settings: 'Preferences',
     privacy: 'Privacy',
@@ -39,7 +39,7 @@ export const account: typeof portuguese = {
   language: { title: 'Language', system: 'Automatic', 'pt-BR': 'Português', en: 'English' },
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
   followsPhone: "Follows the phone's setting",
-  mail: { title: 'E-mail updates', hint: 'Answers, changes and reminders' },
+  mail: { title: 'E-mail updates', hint: 'Answers and reminders' },
   privacy: 'Privacy notice',
   terms: 'Terms of use',
   export: {
@@ -67,8 +67,10 @@ export const account: typeof portuguese = {
     plans: 'Your upcoming reservations are cancelled and your name leaves every list.',
     points: 'You lose your points and any codes that you have not used.',
     history: 'Past check-ins and reservations stay with the venues, without your name.',
-    venue:
-      '{{name}} is taken down. Its future reservations and events are cancelled, and its guests are told.',
+    venues_other:
+      'Your venues are taken down ({{names}}). Their future reservations and events are cancelled, and their guests are told.',
+    venues_one:
+      '{{names}} is taken down. Its future reservations and events are cancelled, and its guests are told.',
     confirm: 'Delete for good',
     keep: 'Keep my account',
     done: 'Your account has been deleted.',

@@ -17,8 +17,8 @@ export const account = {
     contact: 'Para reservas e listas',
   },
   groups: {
-    mine: 'Suas coisas',
-    venue: 'Modo local',
+    mine: 'Você',
+    venue: 'Seu negócio',
     settings: 'Preferências',
     privacy: 'Privacidade',
     session: 'Acesso',
@@ -37,7 +37,7 @@ export const account = {
   language: { title: 'Idioma', system: 'Automático', 'pt-BR': 'Português', en: 'English' },
   appearance: { title: 'Aparência', system: 'Automática', light: 'Clara', dark: 'Escura' },
   followsPhone: 'Segue o ajuste do celular',
-  mail: { title: 'Avisos por e-mail', hint: 'Respostas, mudanças e lembretes' },
+  mail: { title: 'Avisos por e-mail', hint: 'Respostas e lembretes' },
   privacy: 'Aviso de privacidade',
   terms: 'Termos de uso',
   export: {
@@ -65,8 +65,10 @@ export const account = {
     plans: 'Suas próximas reservas são canceladas e seu nome sai das listas.',
     points: 'Você perde seus pontos e os códigos que ainda não usou.',
     history: 'Check-ins e reservas passadas ficam com os locais, sem o seu nome.',
-    venue:
-      '{{name}} sai do ar. As reservas e os eventos futuros são cancelados, e os clientes são avisados.',
+    venues_other:
+      'Seus locais saem do ar ({{names}}). As reservas e os eventos futuros são cancelados, e os clientes são avisados.',
+    venues_one:
+      '{{names}} sai do ar. As reservas e os eventos futuros são cancelados, e os clientes são avisados.',
     confirm: 'Excluir para sempre',
     keep: 'Manter minha conta',
     done: 'Sua conta foi excluída.',
