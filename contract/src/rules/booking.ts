@@ -5,6 +5,9 @@ import { offeredSlots, type Hours } from './hours';
 const BOOKING_DAYS = 60;
 export const BOOKING_NOTICE_MS = 30 * MINUTE_MS;
 
+/** For this long after its start, a party that is running late still has its ticket at hand. */
+export const RUNNING_LATE_MS = 30 * MINUTE_MS;
+
 export const lastBookableDate = (today: string) => shiftDate(today, BOOKING_DAYS);
 
 export const isBookableDate = (date: string, today: string) =>
@@ -63,6 +66,10 @@ export const holdsPlace = (status: ReservationStatus) =>
 /** An unanswered request is expired from its start, whether or not that has been stored yet. */
 export const reservationStatusAt = (reservation: Timed, now: Date): ReservationStatus =>
   reservation.status === 'pending' && hasStarted(reservation, now) ? 'expired' : reservation.status;
+
+export const isStillOn = (reservation: Timed, now: Date) =>
+  holdsPlace(reservationStatusAt(reservation, now)) &&
+  !hasStarted(reservation, new Date(now.getTime() - RUNNING_LATE_MS));
 
 export const canCancel = (reservation: Timed, now: Date) =>
   holdsPlace(reservation.status) && !hasStarted(reservation, now);

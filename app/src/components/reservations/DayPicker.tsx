@@ -8,7 +8,8 @@ import { DateStrip } from '../ui';
 const DAYS_IN_STRIP = 8;
 
 interface Props {
-  venue: Venue;
+  /** Greys the days on which it offers nothing. */
+  venue?: Venue;
   today: string;
   value: string;
   onChange: (date: string) => void;
@@ -21,7 +22,7 @@ export function DayPicker({ venue, today, value, onChange }: Props) {
 
   const soon = Array.from({ length: DAYS_IN_STRIP }, (_, ahead) => shiftDate(today, ahead));
   const days = [...new Set([...soon, value])].map((date) => {
-    const closed = offeredSlots(venue, date).length === 0;
+    const closed = !!venue && offeredSlots(venue, date).length === 0;
     const day = formatDate(date, 'long');
     return {
       value: date,

@@ -1,10 +1,4 @@
-import {
-  canCancel,
-  holdsPlace,
-  HOUR_MS,
-  reservationStatusAt,
-  type Reservation,
-} from '@partiu/contract';
+import { canCancel, isStillOn, type Reservation } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +11,9 @@ export function ReservationActions({ reservation, now }: { reservation: Reservat
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [routing, setRouting] = useState(false);
-  const { venue, venueId, partySize, startsAt } = reservation;
-  const stillOn =
-    holdsPlace(reservationStatusAt(reservation, now)) &&
-    now.getTime() < Date.parse(startsAt) + HOUR_MS;
+  const { venue, venueId, partySize } = reservation;
 
-  if (!stillOn)
+  if (!isStillOn(reservation, now))
     return (
       <Button
         size="lg"

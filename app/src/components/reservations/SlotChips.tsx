@@ -1,9 +1,11 @@
 import { isAfterMidnight, shiftDate, type Slot } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDate } from '../../utils/format';
-import { space } from '../../utils/theme';
+import { layout, space } from '../../utils/theme';
 import { Chip, Icon, Row, Stack, Text } from '../ui';
+
+const MIN_CELL_WIDTH = 80;
 
 interface Props {
   date: string;
@@ -14,13 +16,16 @@ interface Props {
 
 export function SlotChips({ date, slots, value, onChange }: Props) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor((width - 2 * layout.gutter) / (MIN_CELL_WIDTH * fontScale));
+  const cell = [styles.cell, { minWidth: `${100 / Math.max(1, fitting)}%` as const }];
   const evening = slots.filter(({ slot }) => !isAfterMidnight(slot));
   const smallHours = slots.filter(({ slot }) => isAfterMidnight(slot));
 
   const grid = (part: Slot[]) => (
     <View style={styles.grid}>
       {part.map(({ slot, available }) => (
-        <View key={slot} style={styles.cell}>
+        <View key={slot} style={cell}>
           <Chip
             title={slot}
             label={available ? slot : t('reservations.form.fullSlot', { slot })}
@@ -53,5 +58,5 @@ export function SlotChips({ date, slots, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xxs, rowGap: 2 },
-  cell: { minWidth: '25%', paddingHorizontal: space.xxs },
+  cell: { paddingHorizontal: space.xxs },
 });

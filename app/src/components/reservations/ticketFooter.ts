@@ -1,4 +1,4 @@
-import { HOUR_MS, reservationStatusAt, type Reservation } from '@partiu/contract';
+import { isStillOn, reservationStatusAt, type Reservation } from '@partiu/contract';
 import type { ComponentProps } from 'react';
 import { i18n } from '../../i18n';
 import { formatCountdown } from '../../utils/format';
@@ -21,11 +21,11 @@ export function ticketFooter(
   if (status === 'expired') return { title: t('reservations.ticket.expired'), tone: 'neutral' };
   if (status === 'pending')
     return {
-      title: t('reservations.ticket.awaiting', { countdown }),
+      title: t('reservations.ticket.awaiting'),
       icon: 'hourglass-outline',
       tone: 'warning',
     };
-  if (status === 'approved' && now.getTime() < Date.parse(startsAt) + HOUR_MS)
+  if (isStillOn(reservation, now))
     return { title: t('reservations.ticket.starts', { countdown }), icon: 'time-outline' };
   return null;
 }

@@ -1,4 +1,9 @@
-import { addressLine, MINUTE_MS, reservationStatusAt, type Endpoints } from '@partiu/contract';
+import {
+  addressLine,
+  reservationStatusAt,
+  RUNNING_LATE_MS,
+  type Endpoints,
+} from '@partiu/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Row } from '../../db/database';
@@ -6,9 +11,6 @@ import { mapPage, pageByTime } from '../../db/paging';
 import type { Handler } from '../../module';
 import { optionalPhotoUrl } from '../photos/photoUrl';
 import { idIs, startsAfter, statusIs } from './conditions';
-
-/** A party that is running late still finds its ticket among the upcoming ones. */
-const LATE_MS = 30 * MINUTE_MS;
 
 /** What a ticket and its notifications say about the venue. */
 export const ticketColumns = [
@@ -75,7 +77,7 @@ export const listReservations: Handler<Endpoints['listReservations']> = async (
   ctx,
   { when, ...paging },
 ) => {
-  const lateSince = new Date(ctx.now.getTime() - LATE_MS);
+  const lateSince = new Date(ctx.now.getTime() - RUNNING_LATE_MS);
   const isUpcoming = sql<boolean>`(${startsAfter(lateSince)} and (${startsAfter(ctx.now)} or ${statusIs('approved')}))`;
   const mine = selectTickets(ctx)
     .where('userId', '=', ctx.user.id)
