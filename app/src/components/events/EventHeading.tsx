@@ -2,12 +2,18 @@ import { eventPhase, type EventSummary } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatCountdown, formatDate, formatNumber } from '../../utils/format';
-import { Panel, PanelRow, Stack, Text } from '../ui';
+import { Notice, Panel, PanelRow, Stack, Text } from '../ui';
 import { StatusBadge } from './EventBadges';
 import { counted, eventTime, eventWhen, sentenceCase } from './eventText';
 
+interface Props {
+  event: EventSummary;
+  now: Date;
+  cancelReason?: string | null;
+}
+
 /** The part of an event's page that its card already knows. */
-export function EventHeading({ event, now }: { event: EventSummary; now: Date }) {
+export function EventHeading({ event, now, cancelReason }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phase = eventPhase(event, now);
@@ -16,8 +22,8 @@ export function EventHeading({ event, now }: { event: EventSummary; now: Date })
   return (
     <>
       <Stack gap="xs">
-        {phase === 'running' ? (
-          <StatusBadge status="running" />
+        {phase !== 'upcoming' ? (
+          <StatusBadge status={phase} />
         ) : (
           <Text variant="overline" tone="link">
             {eventWhen(event, now)}
@@ -27,6 +33,9 @@ export function EventHeading({ event, now }: { event: EventSummary; now: Date })
           {event.name}
         </Text>
       </Stack>
+      {!!cancelReason && (
+        <Notice tone="danger" title={t('events.page.cancelled')} message={cancelReason} />
+      )}
       <Panel>
         <PanelRow
           icon="calendar-outline"

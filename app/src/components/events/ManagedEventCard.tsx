@@ -1,6 +1,7 @@
 import { eventPhase, type EventSummary } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { formatNumber } from '../../utils/format';
 import { Button, Card, IconButton, ProgressBar, Row, Text, Touchable } from '../ui';
@@ -39,11 +40,10 @@ export function ManagedEventCard({ event, now }: { event: EventSummary; now: Dat
       {isLive && capacity !== null && (
         <ProgressBar label={confirmed} value={confirmedCount} max={capacity} />
       )}
-      <Row>
+      <Row wrap gap="xxs">
         <Button
-          flex
+          style={styles.door}
           variant="secondary"
-          icon="list"
           title={t('events.door.title')}
           label={`${t('events.door.title')}: ${name}`}
           onPress={() => navigation.navigate('DoorList', { eventId: id })}
@@ -61,3 +61,5 @@ export function ManagedEventCard({ event, now }: { event: EventSummary; now: Dat
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ door: { flexGrow: 1 } });

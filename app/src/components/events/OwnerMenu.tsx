@@ -42,7 +42,7 @@ export function OwnerMenu({ event, isLive }: { event: EventSummary; isLive: bool
       <Sheet open={sheet === 'menu'} onClose={close} title={name}>
         <Panel>
           <PanelRow
-            icon="share-outline"
+            icon="share-social-outline"
             title={t('events.page.share')}
             onPress={() => void share('event', event)}
           />

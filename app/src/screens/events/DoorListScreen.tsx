@@ -1,38 +1,19 @@
-import { foldText, type DoorEntry, type EventSummary } from '@partiu/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { DoorRow } from '../../components/events/DoorRow';
-import { useDoorTicks } from '../../components/events/useDoorTicks';
+import { DoorNames } from '../../components/events/DoorNames';
 import { QueryView } from '../../components/query';
-import {
-  Card,
-  EmptyState,
-  IconButton,
-  ProgressBar,
-  Screen,
-  SearchField,
-  SegmentedTabs,
-  Stack,
-  Text,
-  useListPadding,
-} from '../../components/ui';
-import { useShareLink } from '../../hooks/useShareLink';
+import { IconButton, Screen } from '../../components/ui';
+import { useRefreshInView } from '../../hooks/useRefreshInView';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetDoorListQuery } from '../../services/api/events';
-import { formatNumber } from '../../utils/format';
-import { layout, space } from '../../utils/theme';
+import { formatDate } from '../../utils/format';
 
 const POLL_MS = 5000;
-const filters = ['all', 'expected', 'arrived'] as const;
 
 export function DoorListScreen({ route, navigation }: ScreenProps<'DoorList'>) {
   const { t } = useTranslation();
   const { eventId } = route.params;
-  const pollingInterval = useIsFocused() ? POLL_MS : 0;
-  const query = useGetDoorListQuery({ id: eventId }, { pollingInterval });
+  const query = useGetDoorListQuery({ id: eventId });
+  useRefreshInView(query.refetch, POLL_MS);
   const title = t('events.door.title');
   const qr = (
     <IconButton
@@ -45,107 +26,14 @@ export function DoorListScreen({ route, navigation }: ScreenProps<'DoorList'>) {
   return (
     <QueryView query={query} screen={{ title }}>
       {({ event, items }) => (
-        <Screen title={title} subtitle={event.name} actions={!event.cancelled && qr}>
-          <Names event={event} entries={items} />
+        <Screen
+          title={title}
+          subtitle={`${event.cancelled ? t('events.status.cancelled') : formatDate(event.date)} · ${event.name}`}
+          actions={!event.cancelled && qr}
+        >
+          <DoorNames event={event} entries={items} />
         </Screen>
       )}
     </QueryView>
   );
 }
-
-function Names({ event, entries }: { event: EventSummary; entries: DoorEntry[] }) {
-  const { t } = useTranslation();
-  const share = useShareLink();
-  const padding = useListPadding();
-  const { sending, toggle } = useDoorTicks(event.id);
-  const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<(typeof filters)[number]>('all');
-
-  const searchable = useMemo(
-    () =>
-      entries.map((entry) => ({
-        ...entry,
-        folded: foldText(`${entry.fullName ?? ''} ${entry.guestName}`),
-      })),
-    [entries],
-  );
-  const hasArrived = ({ id, arrived }: DoorEntry) => sending[id] ?? arrived;
-  const words = foldText(search).split(' ').filter(Boolean);
-  // A search looks through everyone, so that a name ticked earlier is never taken for a missing one.
-  const shown = searchable.filter((entry) =>
-    words.length > 0
-      ? words.every((word) => entry.folded.includes(word))
-      : filter === 'all' || hasArrived(entry) === (filter === 'arrived'),
-  );
-  const arrived = entries.filter(hasArrived).length;
-  const progress = t('events.door.progress', {
-    arrived: formatNumber(arrived),
-    total: formatNumber(entries.length),
-  });
-
-  if (entries.length === 0)
-    return (
-      <EmptyState
-        icon="people-outline"
-        title={t('events.door.empty')}
-        message={t('events.door.emptyMessage')}
-        action={{ title: t('events.page.share'), onPress: () => void share('event', event) }}
-      />
-    );
-
-  return (
-    <>
-      <Stack style={styles.search}>
-        <SearchField label={t('events.door.search')} value={search} onChangeText={setSearch} />
-      </Stack>
-      <FlashList
-        // Results start at the top, wherever the whole list had been scrolled to.
-        key={words.length > 0 ? 'found' : 'all'}
-        data={shown}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={padding}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <DoorRow
-            entry={{ ...item, arrived: hasArrived(item) }}
-            onPress={() => void toggle(item)}
-          />
-        )}
-        ListHeaderComponent={
-          words.length > 0 ? null : (
-            <Stack style={styles.summary}>
-              <Card gradient="hero">
-                <Text variant="heading" tone="onFill">
-                  {progress}
-                </Text>
-                <ProgressBar label={progress} value={arrived} max={entries.length} tone="onFill" />
-              </Card>
-              <SegmentedTabs
-                options={filters.map((value) => ({ value, title: t(`events.door.${value}`) }))}
-                value={filter}
-                onChange={setFilter}
-              />
-            </Stack>
-          )
-        }
-        ListEmptyComponent={
-          words.length > 0 || filter === 'all' ? (
-            <EmptyState
-              icon="search"
-              title={t('events.door.noMatch')}
-              message={t('events.door.noMatchMessage')}
-            />
-          ) : (
-            <EmptyState icon="people-outline" title={t(`events.door.nobody.${filter}`)} />
-          )
-        }
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: layout.gutter, paddingVertical: space.xxs },
-  summary: { paddingBottom: space.sm },
-});

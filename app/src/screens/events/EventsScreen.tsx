@@ -1,15 +1,15 @@
-import { NEARBY_KM, WIDE_KM, type EventSummary } from '@partiu/contract';
+import { WIDE_KM, type EventSummary } from '@partiu/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NoOrigin } from '../../components/addresses/NoOrigin';
 import { OriginSelector } from '../../components/addresses/OriginSelector';
+import { RadiusChips } from '../../components/discover/RadiusChips';
 import { EventCard } from '../../components/events/EventCard';
 import { dayHeading } from '../../components/events/eventText';
 import { usePagedList } from '../../components/query';
 import {
-  Chip,
   EmptyState,
   Row,
   Screen,
@@ -55,18 +55,11 @@ export function EventsScreen() {
     <Screen large background="wash" title={t('events.title')}>
       <Row justify="space-between" style={styles.area}>
         <OriginSelector />
-        <Row role="radiogroup" aria-label={t('events.radius')}>
-          {[NEARBY_KM, WIDE_KM].map((km) => (
-            <Chip
-              key={km}
-              title={formatDistance(km)}
-              selected={km === radius}
-              onPress={() => setRadius(km)}
-            />
-          ))}
-        </Row>
+        <RadiusChips value={radius} onChange={setRadius} />
       </Row>
       <FlashList
+        // Another place or radius starts again from tonight.
+        key={[origin?.source, origin?.label, radius].join()}
         {...list}
         contentContainerStyle={padding}
         ListEmptyComponent={origin || locating ? list.ListEmptyComponent : <NoOrigin />}

@@ -1,10 +1,9 @@
-import { isAfterMidnight, shiftDate } from '@partiu/contract';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDate } from '../../../utils/format';
 import { DateTimeField } from '../../form';
-import { Notice, Panel, Row } from '../../ui';
+import { AfterMidnightNote } from '../../reservations/AfterMidnightNote';
+import { Panel, Row } from '../../ui';
 import type { EventForm } from './useEventForm';
 
 export function StartFields({ form: { control }, today }: { form: EventForm; today: string }) {
@@ -34,14 +33,7 @@ export function StartFields({ form: { control }, today }: { form: EventForm; tod
           />
         ))}
       </Row>
-      {!!date && !!time && isAfterMidnight(time) && (
-        <Notice
-          icon="moon"
-          message={t('events.editor.afterMidnight', {
-            date: formatDate(shiftDate(date, 1), 'long'),
-          })}
-        />
-      )}
+      {!!date && !!time && <AfterMidnightNote date={date} slot={time} />}
     </Panel>
   );
 }

@@ -14,6 +14,7 @@ interface Props {
 export function WhereFields({ form, venue, event }: Props) {
   const { t } = useTranslation();
   const { value: where, onChange } = useController({ control: form.control, name: 'where' }).field;
+  const { isSubmitted } = form.formState;
   const elsewhere = event?.hasOwnAddress ? 'saved' : 'typed';
 
   return (
@@ -23,7 +24,11 @@ export function WhereFields({ form, venue, event }: Props) {
         title={t('events.editor.atVenue')}
         subtitle={addressLine(venue)}
         value={where === 'venue'}
-        onChange={(atVenue) => onChange(atVenue ? 'venue' : elsewhere)}
+        onChange={(atVenue) => {
+          onChange(atVenue ? 'venue' : elsewhere);
+          // Fields that have just been hidden must not keep their errors.
+          if (atVenue && isSubmitted) void form.trigger();
+        }}
       />
       {where === 'saved' && (
         <Stack>

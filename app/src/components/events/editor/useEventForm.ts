@@ -8,6 +8,7 @@ import {
   type Venue,
 } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { i18n } from '../../../i18n';
@@ -91,11 +92,25 @@ function toInput(values: z.output<Schema>) {
   };
 }
 
+/** The form may have opened on a copy kept offline, so what was not touched must not be sent back. */
+function changesTo(event: EventDetail, input: ReturnType<typeof toInput>): Partial<typeof input> {
+  const { lat, lng, ...rest } = input;
+  const before: Record<string, unknown> = {
+    ...event,
+    address: event.hasOwnAddress ? event.address : null,
+  };
+  const changed = Object.entries(rest).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
+  );
+  return { ...Object.fromEntries(changed), lat, lng };
+}
+
 /** The editor's form, for a new event or for `event`. Its date is the night's, as in a reservation. */
 export function useEventForm(venue: Venue, event?: EventDetail) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
+  const [opened] = useState(event);
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
 
@@ -106,16 +121,16 @@ export function useEventForm(venue: Venue, event?: EventDetail) {
       name: event?.name ?? '',
       description: event?.description ?? '',
       poster: event?.poster ?? null,
-      date: event?.date ?? '',
-      time: event ? clockTime(event) : '',
+      date: event?.date,
+      time: event && clockTime(event),
       lineup: event?.lineup.join('\n') ?? '',
       priceTiers: event?.priceTiers ?? [],
       capacity: event?.capacity ?? null,
       where: event?.hasOwnAddress ? 'saved' : 'venue',
     },
     send: (values) =>
-      event
-        ? updateEvent({ id: event.id, ...toInput(values) }).unwrap()
+      opened
+        ? updateEvent({ id: opened.id, ...changesTo(opened, toInput(values)) }).unwrap()
         : createEvent({ id: venue.id, ...toInput(values) }).unwrap(),
     onSaved() {
       toast.success(t(event ? 'common.saved' : 'events.editor.published'));

@@ -2,7 +2,6 @@ import type { events as portuguese } from '../pt-BR/events';
 
 export const events: typeof portuguese = {
   title: 'Events',
-  radius: 'Distance',
   empty: {
     title: 'No upcoming events nearby',
     message: 'When a venue around here announces a party, it shows up here.',
@@ -30,6 +29,7 @@ export const events: typeof portuguese = {
   },
   starts: 'Starts {{countdown}}',
   page: {
+    poster: 'See the whole poster',
     share: 'Share',
     report: 'Report event',
     venue: 'See the menu, crowd and reviews',
@@ -41,7 +41,6 @@ export const events: typeof portuguese = {
     prices: 'Prices',
     pricesHint: 'Joining the list costs nothing. Entry is paid to the venue.',
     cancelled: 'This event was cancelled',
-    noReason: 'The venue gave no reason.',
   },
   list: {
     confirm: 'Confirm',
@@ -82,7 +81,6 @@ export const events: typeof portuguese = {
     whenHint: "On the venue's clock. The list closes when the event starts.",
     date: 'Date',
     time: 'Time',
-    afterMidnight: 'It starts after midnight, early on {{date}}.',
     inPast: 'That time has passed.',
     lineup: 'Line-up (optional)',
     lineupHint: 'One act per line.',

@@ -1,6 +1,5 @@
 export const events = {
   title: 'Eventos',
-  radius: 'Distância',
   empty: {
     title: 'Nenhum evento por perto',
     message: 'Quando uma casa da região anunciar uma festa, ela aparece aqui.',
@@ -9,7 +8,7 @@ export const events = {
   },
   atVenue: 'Próximos eventos',
   showMore: 'Ver mais eventos',
-  nightOf: '{{time}} (madrugada de {{weekday}})',
+  nightOf: '{{time}} (madrugada de {{weekday}}.)',
   free: 'Grátis',
   priceRange: '{{from}} a {{to}}',
   noPrice: 'Preço não informado',
@@ -28,6 +27,7 @@ export const events = {
   },
   starts: 'Começa {{countdown}}',
   page: {
+    poster: 'Ver o cartaz inteiro',
     share: 'Compartilhar',
     report: 'Denunciar evento',
     venue: 'Ver cardápio, lotação e avaliações',
@@ -39,7 +39,6 @@ export const events = {
     prices: 'Entrada',
     pricesHint: 'Colocar o nome na lista não custa nada. A entrada é paga direto para a casa.',
     cancelled: 'Este evento foi cancelado',
-    noReason: 'A casa não informou o motivo.',
   },
   list: {
     confirm: 'Colocar nome na lista',
@@ -49,7 +48,7 @@ export const events = {
     closed: 'Lista encerrada',
     over: 'Este evento já acabou',
     cancelled: 'Evento cancelado',
-    checkIn: 'Fazer check-in',
+    checkIn: 'Check-in',
     ask: {
       title: 'Sair da lista?',
       message: 'Dá para voltar até o evento começar, se ainda tiver vaga.',
@@ -80,7 +79,6 @@ export const events = {
     whenHint: 'No horário da casa. A lista fecha quando o evento começa.',
     date: 'Data',
     time: 'Horário',
-    afterMidnight: 'Começa de madrugada, já em {{date}}.',
     inPast: 'Esse horário já passou.',
     lineup: 'Line-up (opcional)',
     lineupHint: 'Uma atração por linha.',
