@@ -9,7 +9,7 @@ export const failureSentence = (error: unknown) =>
 const isEmpty = (input: unknown) => input == null || input === '' || Number.isNaN(input);
 
 /** What to show under a field that a schema of the contract turned down. */
-export function issueSentence(issue: z.core.$ZodRawIssue | z.core.$ZodIssue) {
+function issueSentence(issue: z.core.$ZodRawIssue | z.core.$ZodIssue) {
   const { t } = i18n;
   if (isEmpty(issue.input)) return t('errors.fields.required');
 

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter */
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Person } from '../../../dev/server/stage';
 import { startTestServer, type TestServer } from '../../support/testServer';
@@ -22,22 +23,28 @@ interface PhoneOptions {
 
 interface Fixtures {
   server: TestServer;
+  /** Errors in the pages so far. Any that are left at the end fail the test. */
+  faults: string[];
   openPhone: (options?: PhoneOptions) => Promise<Page>;
 }
 
 export const test = base.extend<Fixtures>({
   // A server and database for each test, so that none sees another's venues or clock.
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, use) => {
     const server = await startTestServer();
     await use(server);
     await server.stop();
   },
 
-  openPhone: async ({ browser, server }, use) => {
+  faults: async ({}, use) => {
+    const faults: string[] = [];
+    await use(faults);
+    expect(faults, 'errors in the page').toEqual([]);
+  },
+
+  openPhone: async ({ browser, server, faults }, use) => {
     const front = await startFrontServer(server.url);
     const phones: BrowserContext[] = [];
-    const faults: string[] = [];
 
     await use(async (options = {}) => {
       const { as, at, path = '', width = 390, height = 844, permissions = [] } = options;
@@ -77,7 +84,6 @@ export const test = base.extend<Fixtures>({
 
     await Promise.all(phones.map((phone) => phone.close()));
     front.close();
-    expect(faults, 'errors in the page').toEqual([]);
   },
 });
 
