@@ -22,6 +22,18 @@ test.each([
     expect(html).toContain(part);
 });
 
+test('the icon and the font that a page names are served from our own address', async () => {
+  const { html } = await open('/terms');
+  for (const [path, type] of [
+    ['/icon.png', 'image/png'],
+    ['/inter.woff2', 'font/woff2'],
+  ]) {
+    expect(html).toContain(server.url + path);
+    const response = await fetch(server.url + path, { method: 'HEAD' });
+    expect(response.headers.get('content-type')).toBe(type);
+  }
+});
+
 test('a shared venue has a preview card with a JPEG, opens the app, and keeps markup as text', async () => {
   const owner = await aPerson(server);
   const photo = await owner.uploadPhoto(
