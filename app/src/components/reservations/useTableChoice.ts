@@ -1,4 +1,4 @@
-import { isBookableDate, serviceDayOf, type Venue } from '@partiu/contract';
+import { field, isBookableDate, serviceDayOf, type Venue } from '@partiu/contract';
 import { useState } from 'react';
 import type { ReservationsParams } from '../../navigation/routes/reservations';
 import { useListSlotsQuery } from '../../services/api/reservations';
@@ -13,7 +13,10 @@ export function useTableChoice(
   { venueId, ...fromLink }: ReservationsParams['Reserve'],
   venue: Venue | undefined,
 ) {
-  const [wish, setWish] = useState(fromLink);
+  const [wish, setWish] = useState<typeof fromLink>({
+    ...fromLink,
+    date: field.date.safeParse(fromLink.date).data,
+  });
   const outOfRange = venue && wish.date && !isBookableDate(wish.date, serviceDayOf(venue.localNow));
   // With no date the server answers for its today, so the slots need not wait for the venue.
   const date = outOfRange ? undefined : wish.date;
