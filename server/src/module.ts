@@ -14,7 +14,7 @@ interface ContextByAccess {
 
 export type Handler<E extends Endpoint> = (
   ctx: ContextByAccess[E['access']],
-  args: ParsedArgs<E> & (E extends { upload: true } ? { file: Buffer } : unknown),
+  args: ParsedArgs<E> & (E extends { upload: true } ? { filePath: string } : unknown),
 ) => Promise<Result<E> | Refusal>;
 
 /** Does one batch of what has come due, in a transaction, and says how many it did. Runs until none. */

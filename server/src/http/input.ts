@@ -42,11 +42,16 @@ export function inputPreparer({ method, input }: Endpoint): (request: FastifyReq
   };
 }
 
-export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+/** Uploads wait their turn on disk, not in memory. Gives a path that lasts until the answer is sent. */
+export async function saveUpload(request: FastifyRequest): Promise<string> {
   const noFile = () => refuse('INVALID_INPUT', 'Send the picture as the multipart field "file".');
   try {
-    return await ((await request.file()) ?? noFile()).toBuffer();
+    const { files } = await request.saveRequestFiles();
+    return files[0]?.filepath ?? noFile();
   } catch (error) {
-    return (error as { statusCode?: number }).statusCode === 413 ? refuse('TOO_LARGE') : noFile();
+    const { statusCode, syscall } = error as { statusCode?: number; syscall?: string };
+    // A full disk is not the sender's fault.
+    if (syscall) throw error;
+    return statusCode === 413 ? refuse('TOO_LARGE') : noFile();
   }
 }

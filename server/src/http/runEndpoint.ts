@@ -9,7 +9,7 @@ import { once } from './idempotency';
 interface Call {
   endpoint: Endpoint;
   handler: AnyHandler;
-  args: { id?: string; file?: Buffer };
+  args: { id?: string; filePath?: string };
   user?: Caller;
   idempotencyKey?: string;
 }

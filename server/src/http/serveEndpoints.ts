@@ -4,7 +4,7 @@ import type { Caller, Services } from '../context';
 import { modules } from '../modules';
 import { Refusal } from '../refusal';
 import { createGate } from './gate';
-import { ignoreTypeOfEmptyBody, inputPreparer, readUpload } from './input';
+import { ignoreTypeOfEmptyBody, inputPreparer, saveUpload } from './input';
 import { routeSchema, successStatus } from './openApi';
 import { createLoadLimit } from './overload';
 import { runEndpoint } from './runEndpoint';
@@ -40,7 +40,7 @@ export function serveEndpoints(http: FastifyInstance, services: Services): void 
       preValidation: async (request) => prepareInput(request),
       async handler(request, reply) {
         const input = endpoint.input && (endpoint.method === 'GET' ? request.query : request.body);
-        const upload = endpoint.upload && { file: await readUpload(request) };
+        const upload = endpoint.upload && { filePath: await saveUpload(request) };
         const result = await runEndpoint(services, {
           endpoint,
           handler,

@@ -38,11 +38,11 @@ describe('photos as phones make them', () => {
     const full = await download(url);
     expect(await sharp(full).metadata()).toMatchObject({
       format: 'webp',
-      width: 1200,
-      height: 1600,
+      width: 960,
+      height: 1280,
     });
-    expect(await colourAt(full, 1100, 100)).toEqual([0, 0, 1]);
-    expect(await colourAt(full, 100, 1500)).toEqual([1, 0, 0]);
+    expect(await colourAt(full, 900, 100)).toEqual([0, 0, 1]);
+    expect(await colourAt(full, 100, 1200)).toEqual([1, 0, 0]);
     for (const size of photoSizes) {
       const { exif, xmp, icc, orientation } = await sharp(await download(url, size)).metadata();
       expect({ exif, xmp, icc, orientation }).toEqual({});
@@ -52,8 +52,8 @@ describe('photos as phones make them', () => {
   test('48 megapixels', async () => {
     const url = await upload(plain(8064, 6048).jpeg({ optimiseCoding: false }).toBuffer());
     expect(await sharp(await download(url)).metadata()).toMatchObject({
-      width: 1600,
-      height: 1200,
+      width: 1280,
+      height: 960,
     });
   });
 

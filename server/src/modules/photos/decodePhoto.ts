@@ -1,16 +1,20 @@
+import { createReadStream } from 'node:fs';
+import { text } from 'node:stream/consumers';
 import { limits, palette } from '@partiu/contract';
 import sharp, { type Metadata } from 'sharp';
 import { refuse } from '../../refusal';
 
-const LONGEST_SIDE = 1600;
+/** As wide as a large phone's screen, and small enough for a 12-megapixel JPEG to be read at half size. */
+const LONGEST_SIDE = 1280;
 
 // Each upload is read once, and every extra thread keeps memory of its own.
+// `npm start` sets MALLOC_MMAP_THRESHOLD_ so that glibc hands sharp's buffers back after each one.
 sharp.cache(false);
 sharp.concurrency(1);
 
 /** Asked before sharp sees the file, because it would also parse SVG, TIFF and more. */
-function isJpegPngOrWebp(file: Buffer): boolean {
-  const head = file.toString('latin1', 0, 12);
+async function isJpegPngOrWebp(path: string): Promise<boolean> {
+  const head = await text(createReadStream(path, { end: 11, encoding: 'latin1' }));
   return /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s.test(head);
 }
 
@@ -30,13 +34,16 @@ function bytesHeldWhole({
   return width * height * samplesPerPixel * bytesPerSample;
 }
 
-/** An upload as bare pixels: upright, in sRGB, on white where it was transparent, and fit for a phone. */
-export async function decodePhoto(file: Buffer) {
+/**
+ * An upload made upright and fit for a phone, on white where it was transparent, with no metadata.
+ * It is a fine JPEG because bare pixels, at 6 MB a photo, pile up until the next garbage collection.
+ */
+export async function decodePhoto(path: string) {
   const unreadable = () => refuse('PHOTO_UNREADABLE');
-  if (!isJpegPngOrWebp(file)) unreadable();
+  if (!(await isJpegPngOrWebp(path))) unreadable();
 
   // Some phones write JPEGs with harmless faults, which sharp's default would refuse.
-  const picture = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const picture = sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const header = await picture.metadata().catch(unreadable);
   if (header.width * header.height > limits.photoPixels)
     refuse('TOO_LARGE', `A photo has at most ${limits.photoPixels / 1e6} megapixels.`);
@@ -49,7 +56,7 @@ export async function decodePhoto(file: Buffer) {
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: palette.light.card })
     .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
+    .jpeg({ quality: 95, optimiseCoding: false })
+    .toBuffer()
     .catch(unreadable);
 }

@@ -6,9 +6,9 @@ import { nextUseCheck } from './forgetUnused';
 import { photoUrl } from './photoUrl';
 import { renderSizes } from './renderSizes';
 
-export const uploadPhoto: Handler<Endpoints['uploadPhoto']> = async (ctx, { file }) => {
+export const uploadPhoto: Handler<Endpoints['uploadPhoto']> = async (ctx, { filePath }) => {
   const { user, now } = ctx;
-  const sizes = await renderSizes(file);
+  const sizes = await renderSizes(filePath);
   const { id } = await transact(ctx.db, async (db) => {
     // The account may have been deleted while the picture waited its turn.
     await lockAccount(db, user.id);
