@@ -77,7 +77,7 @@ test('after a 401, the next person on the phone finds nothing of the last', asyn
   await expect.poll(() => stored(page)).toContain('Bar do Zé');
 
   await guest.signOutEverywhere();
-  await tab(page, 'Rewards').click();
+  await page.reload();
   await expect(text(page, 'Your session has ended. Sign in again.')).toBeVisible();
   await expect.poll(() => stored(page)).not.toMatch(/Bar do Zé|Ana Souza|partiu\.token/);
 

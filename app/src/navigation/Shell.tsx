@@ -2,6 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
+import { KeepTickets } from '../components/account/KeepTickets';
 import { CrashBoundary } from '../components/shell/CrashBoundary';
 import { OfflineBanner } from '../components/shell/OfflineBanner';
 import { UiProvider, useTheme } from '../components/ui';
@@ -38,6 +39,7 @@ export function Shell({ push }: { push?: PushService }) {
       <Backstage push={push} navigatorReady={navigatorReady} />
       <CrashBoundary>
         <RootNavigator onReady={() => setNavigatorReady(true)} />
+        <KeepTickets />
       </CrashBoundary>
     </UiProvider>
   );

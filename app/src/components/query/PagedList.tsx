@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { failureSentence } from '../../i18n/sentences';
 import { space } from '../../utils/theme';
-import { Notice, useListPadding, useTheme } from '../ui';
+import { ListCell, Notice, useListPadding, useTheme } from '../ui';
 import { dataToShow, QueryView, type Query } from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -77,6 +77,7 @@ export function usePagedList<Item extends Identified>({
     keyboardDismissMode: 'on-drag',
     // FlashList would hold the old first row in place, hiding a new one above it.
     maintainVisibleContentPosition: { disabled: true },
+    CellRendererComponent: ListCell,
     ItemSeparatorComponent: Gap,
     ListEmptyComponent: (
       <QueryView query={query} skeleton={skeleton}>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space } from '../../utils/theme';
 import { AnimatedList, useScrollTracking, type ListProps } from './AnimatedList';
 import { ScrollFrost } from './Frost';
+import { ListCell } from './ListCell';
 import { Gradient } from './Gradient';
 import { Screen } from './Screen';
 import { ScreenBanner } from './ScreenBanner';
@@ -73,6 +74,7 @@ export function HeroList<Item>({
         <ScreenBanner />
       </View>
       <AnimatedList
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: footer ? space.lg : clearance }}
         keyboardShouldPersistTaps="handled"
