@@ -15,6 +15,7 @@ import { reviews } from './reviews';
 import { points } from './points';
 import { reservations } from './reservations';
 import { rewards } from './rewards';
+import { tonight } from './tonight';
 import { venues } from './venues';
 
 export const modules: Module[] = [
@@ -30,6 +31,7 @@ export const modules: Module[] = [
   floor,
   reservations,
   menu,
+  tonight,
   venues,
   checkIns,
   challenges,
