@@ -9,6 +9,7 @@ import { layout, space } from '../../utils/theme';
 import {
   Card,
   EmptyState,
+  ListCell,
   ProgressBar,
   SearchField,
   SegmentedTabs,
@@ -70,6 +71,7 @@ export function DoorNames({ event, entries }: { event: EventSummary; entries: Do
         // Results start at the top, wherever the whole list had been scrolled to.
         key={words.length > 0 ? 'found' : 'all'}
         data={shown}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         contentContainerStyle={padding}
         keyboardShouldPersistTaps="handled"

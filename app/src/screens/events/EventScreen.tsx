@@ -16,7 +16,6 @@ import { useShareLink } from '../../hooks/useShareLink';
 import type { ScreenProps } from '../../navigation/types';
 import { selectListedEvent, useGetEventQuery } from '../../services/api/events';
 import type { AppStore } from '../../store';
-import { photoUri } from '../../utils/photoUri';
 
 const CLOCK_BEAT_MS = 10_000;
 
