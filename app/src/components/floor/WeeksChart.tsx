@@ -1,0 +1,64 @@
+import type { WeekFigures } from '@partiu/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate, formatNumber } from '../../utils/format';
+import { BarChart, Card, Chip, ChipRow, Row, SectionHeader, Stack, Text } from '../ui';
+
+const measures = [
+  'requests',
+  'medianAnswerMinutes',
+  'noShows',
+  'checkIns',
+  'returningGuests',
+] as const;
+
+export function WeeksChart({ weeks }: { weeks: WeekFigures[] }) {
+  const { t } = useTranslation();
+  const [measure, setMeasure] = useState<(typeof measures)[number]>('requests');
+
+  function figureOf(week?: WeekFigures) {
+    const value = week?.[measure] ?? null;
+    if (value === null) return '–';
+    return measure === 'medianAnswerMinutes'
+      ? t('common.minutes', { minutes: value })
+      : formatNumber(value);
+  }
+  const dayOf = (week: WeekFigures) => formatDate(week.firstDate, 'dayMonth');
+
+  return (
+    <Stack>
+      <SectionHeader title={t('floor.weeks.title')} />
+      <ChipRow label={t('floor.weeks.title')}>
+        {measures.map((option) => (
+          <Chip
+            key={option}
+            title={t(`floor.weeks.${option}`)}
+            selected={option === measure}
+            onPress={() => setMeasure(option)}
+          />
+        ))}
+      </ChipRow>
+      <Card gap="md">
+        <Stack gap="none">
+          <Row wrap align="baseline">
+            <Text variant="largeTitle">{figureOf(weeks.at(-1))}</Text>
+            <Text tone="secondary">{t('floor.weeks.latest')}</Text>
+          </Row>
+          <Text variant="caption" tone="quiet">
+            {t('floor.weeks.before', { value: figureOf(weeks.at(-2)) })}
+          </Text>
+        </Stack>
+        <BarChart
+          height={96}
+          label={`${t(`floor.weeks.${measure}`)}. ${weeks.map((week) => `${dayOf(week)}: ${figureOf(week)}`).join('; ')}`}
+          bars={weeks.map((week, index) => ({
+            value: week[measure] ?? 0,
+            // Every date would not fit on a small phone.
+            caption: index % 2 === 1 ? dayOf(week) : undefined,
+            highlight: index === weeks.length - 1,
+          }))}
+        />
+      </Card>
+    </Stack>
+  );
+}

@@ -1,0 +1,83 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useTranslation } from 'react-i18next';
+import { NightCard } from '../../components/floor/NightCard';
+import { RequestCard } from '../../components/floor/RequestCard';
+import { TonightsEvents } from '../../components/floor/TonightsEvents';
+import { useWaitingRequests } from '../../components/floor/useWaitingRequests';
+import { WeeksChart } from '../../components/floor/WeeksChart';
+import { Bell } from '../../components/notifications/Bell';
+import { QueryView, usePullToRefresh } from '../../components/query';
+import { IconButton, Notice, Screen, SectionHeader, Skeleton, Stack } from '../../components/ui';
+import { CrowdButtons } from '../../components/venues/CrowdButtons';
+import { useManagedVenue } from '../../hooks/useManagedVenue';
+import { openTab } from '../../navigation/actions';
+import type { ScreenProps } from '../../navigation/types';
+import { useListWeekFiguresQuery } from '../../services/api/floor';
+import { useGetVenueQuery } from '../../services/api/venues';
+import { radius } from '../../utils/theme';
+
+const REQUESTS_SHOWN = 2;
+
+export function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
+  const { t } = useTranslation();
+  const { id, name, role } = useManagedVenue();
+  const { tonight, requests } = useWaitingRequests();
+  const weeks = useListWeekFiguresQuery(role === 'owner' ? { id } : skipToken);
+  const unpublished = useGetVenueQuery({ id }).currentData?.published === false;
+  const night = tonight.currentData;
+
+  return (
+    <Screen
+      scroll
+      large
+      background="wash"
+      title={t('common.tabs.Tonight')}
+      subtitle={name}
+      actions={
+        <>
+          <Bell />
+          <IconButton
+            icon="person-outline"
+            label={t('account.title')}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </>
+      }
+      {...usePullToRefresh(tonight, requests, weeks)}
+    >
+      {unpublished && role === 'owner' && (
+        <Notice
+          tone="warning"
+          message={t('floor.tonight.unpublished')}
+          action={{ title: t('floor.tonight.publish'), onPress: () => openTab('MyVenue') }}
+        />
+      )}
+      <QueryView query={tonight} skeleton={<Skeleton height={172} radius={radius.lg} />}>
+        {(figures) => <NightCard tonight={figures} />}
+      </QueryView>
+      <CrowdButtons />
+      {night && <TonightsEvents events={night.events} />}
+      {night && (
+        <Stack>
+          <SectionHeader
+            title={t('floor.requests.title')}
+            subtitle={t('floor.requests.waiting', { count: night.waitingRequests })}
+            action={
+              night.waitingRequests > REQUESTS_SHOWN
+                ? { title: t('floor.tonight.seeAll'), onPress: () => openTab('Requests') }
+                : undefined
+            }
+          />
+          {requests.currentData?.pages[0]?.items.slice(0, REQUESTS_SHOWN).map((booking) => (
+            <RequestCard key={booking.id} booking={booking} today={night.date} />
+          ))}
+        </Stack>
+      )}
+      {night && role === 'owner' && (
+        <QueryView query={weeks} skeleton={<Skeleton height={220} radius={radius.lg} />}>
+          {({ items }) => <WeeksChart weeks={items} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
