@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 import { beforeEach, expect, test } from 'vitest';
 import { manyVenues, searchAll, unlistAll } from '../../support/discover';
 import { aPerson, aVenue, kmNorthOf, PAULISTA } from '../../support/factories';
@@ -132,4 +134,27 @@ test.each([
   expect(await outcome(server.nobody.searchVenues({ ...PAULISTA, ...search }))).toBe(
     'INVALID_INPUT',
   );
+});
+
+test('a page of 20 cards, each with its cover alone, compresses to under 5 KB', async () => {
+  const digest = (text) => createHash('md5').update(text).digest('hex');
+  await manyVenues(
+    server,
+    Array.from({ length: 21 }, (_, i) => ({
+      name: `Cantina e Pizzaria ${digest(`name ${i}`)}`,
+      photoIds: Array.from({ length: 10 }, (_, photo) => digest(`${i} ${photo}`)),
+      crowdUpdatedAt: new Date(server.clock.now().getTime() - i * 123_457),
+      ...north(i / 7),
+    })),
+  );
+  const page = await server.nobody.searchVenues({
+    ...PAULISTA,
+    date: FRIDAY,
+    time: '20:00',
+    partySize: 2,
+  });
+  expect(page.items.flatMap(({ photos }) => photos)).toEqual(
+    Array(20).fill(expect.stringMatching(/card\.webp$/)),
+  );
+  expect(gzipSync(JSON.stringify(page)).length).toBeLessThan(5000);
 });

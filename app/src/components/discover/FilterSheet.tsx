@@ -53,18 +53,14 @@ export function FilterSheet({ open, onClose, search }: Props) {
         </Row>
         <Text variant="bodyStrong">{t('discover.filters.crowd')}</Text>
         <ChipRow wrap label={t('discover.filters.crowd')}>
-          <Chip
-            title={t('discover.filters.anyCrowd')}
-            selected={!filters.crowd}
-            onPress={() => change({ crowd: undefined })}
-          />
           {crowdLevels.map((crowd) => (
             <Chip
               key={crowd}
               icon={crowdLooks[crowd].icon}
               title={t(`discover.crowd.${crowd}`)}
               selected={crowd === filters.crowd}
-              onPress={() => change({ crowd })}
+              role="checkbox"
+              onPress={() => change({ crowd: crowd === filters.crowd ? undefined : crowd })}
             />
           ))}
         </ChipRow>

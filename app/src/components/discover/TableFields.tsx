@@ -33,6 +33,7 @@ export function TableFields({ value, onChange, localNow }: Props) {
       <Row wrap justify="space-between">
         <Text variant="bodyStrong">{t('discover.filters.party')}</Text>
         <Stepper
+          wide
           label={t('discover.filters.party')}
           value={value.partySize}
           min={1}
@@ -43,6 +44,7 @@ export function TableFields({ value, onChange, localNow }: Props) {
       <Row wrap justify="space-between">
         <Text variant="bodyStrong">{t('discover.filters.around')}</Text>
         <Stepper
+          wide
           label={t('discover.filters.around')}
           value={minutesIntoServiceDay(value.time)}
           min={earliest}

@@ -12,9 +12,20 @@ interface Props {
   max: number;
   step?: number;
   format?: (value: number) => string;
+  /** Leaves room for a time, and lines up with another stepper that shows one. */
+  wide?: boolean;
 }
 
-export function Stepper({ label, value, onChange, min, max, step = 1, format = String }: Props) {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  format = String,
+  wide,
+}: Props) {
   const { t } = useTranslation();
 
   function move(by: number) {
@@ -32,7 +43,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, format = S
         disabled={value <= min}
         onPress={() => move(-step)}
       />
-      <Text variant="heading" align="center" style={styles.value}>
+      <Text variant="heading" align="center" style={[styles.value, wide && styles.wide]}>
         {format(value)}
       </Text>
       <IconButton
@@ -46,4 +57,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, format = S
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 40, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  value: { minWidth: 40, fontVariant: ['tabular-nums'] },
+  wide: { minWidth: 72 },
+});

@@ -1,8 +1,10 @@
 import { addressLine, type Venue, type VenueSummary } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import { useGetUsualCrowdQuery } from '../../../services/api/discover';
+import { layout, space } from '../../../utils/theme';
 import { VenueEvents } from '../../events/VenueEvents';
 import { ReportSheet } from '../../moderation/ReportSheet';
 import { QueryView, type Query } from '../../query/QueryView';
@@ -31,25 +33,25 @@ export function VenueHeader({ card, query, onMenu }: Props) {
   const onRoute = () => setRouting(true);
   return (
     <>
-      <Row align="flex-start">
-        <Stack flex gap="xxs">
-          <Text variant="overline" tone="link">
+      <Stack gap="none">
+        <Row style={styles.overline}>
+          <Text flex variant="overline" tone="link">
             {kindAndDistrict(card)}
           </Text>
-          <Text heading variant="title">
-            {card.name}
-          </Text>
-        </Stack>
-        {!venue?.role && (
-          <IconButton
-            variant="plain"
-            tone="quiet"
-            icon="flag-outline"
-            label={t('discover.venue.report')}
-            onPress={() => requireSignIn(() => setReporting(true))}
-          />
-        )}
-      </Row>
+          {!venue?.role && (
+            <IconButton
+              variant="plain"
+              tone="quiet"
+              icon="flag-outline"
+              label={t('discover.venue.report')}
+              onPress={() => requireSignIn(() => setReporting(true))}
+            />
+          )}
+        </Row>
+        <Text heading variant="title" style={styles.name}>
+          {card.name}
+        </Text>
+      </Stack>
       <VenueFigures venue={card} />
       <QuickActions venueId={card.id} venue={venue} onRoute={onRoute} onMenu={onMenu} />
       {!!venue?.description && <Text tone="secondary">{venue.description}</Text>}
@@ -73,3 +75,9 @@ export function VenueHeader({ card, query, onMenu }: Props) {
     </>
   );
 }
+
+// The flag's target is much larger than its icon, and should not push the words apart.
+const styles = StyleSheet.create({
+  overline: { minHeight: layout.target, marginTop: -space.sm, marginRight: -space.sm, zIndex: 1 },
+  name: { marginTop: -space.xs },
+});

@@ -55,7 +55,6 @@ export const discover: typeof portuguese = {
     title: 'Filters',
     openNow: 'Open now',
     crowd: 'Crowd right now',
-    anyCrowd: 'Any',
     distance: 'Distance',
     table: 'Find a table',
     tableHint: 'Only places with a free slot',

@@ -53,7 +53,6 @@ export const discover = {
     title: 'Filtros',
     openNow: 'Aberto agora',
     crowd: 'Movimento agora',
-    anyCrowd: 'Tanto faz',
     distance: 'Distância',
     table: 'Achar mesa',
     tableHint: 'Só lugares com horário livre',
