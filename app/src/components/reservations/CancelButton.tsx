@@ -1,4 +1,4 @@
-import type { Reservation } from '@partiu/contract';
+import { localStartOf, type Reservation } from '@partiu/contract';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
@@ -25,7 +25,7 @@ export function CancelButton({ reservation: { id, venue, date, slot }, ...button
       title: t('reservations.cancel.title'),
       message: t('reservations.cancel.message', {
         venue: venue.name,
-        day: formatDate(date, 'long'),
+        day: formatDate(localStartOf(date, slot), 'long'),
         slot,
       }),
       confirmTitle: t('reservations.cancel.confirm'),

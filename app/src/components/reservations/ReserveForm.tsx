@@ -7,12 +7,13 @@ import { FormTextField, SubmitButton, useSubmitForm } from '../form';
 import { QueryView } from '../query';
 import {
   Panel,
-  PanelRow,
+  Row,
   Screen,
   SectionHeader,
   Skeleton,
   Stack,
   Stepper,
+  Text,
   useCelebration,
 } from '../ui';
 import { AfterMidnightNote } from './AfterMidnightNote';
@@ -67,21 +68,22 @@ export function ReserveForm({ venue, choice }: { venue: Venue; choice: TableChoi
         value={date}
         onChange={(day) => choose({ date: day })}
       />
-      <Panel>
-        <PanelRow
-          icon="people"
-          title={t('reservations.form.party')}
-          subtitle={t('reservations.form.partyLimit', { max: venue.maxParty })}
-          trailing={
-            <Stepper
-              label={t('reservations.form.party')}
-              value={partySize}
-              min={1}
-              max={venue.maxParty}
-              onChange={(size) => choose({ partySize: size })}
-            />
-          }
-        />
+      <Panel padded>
+        <Row justify="space-between" wrap>
+          <Stack gap="none">
+            <Text variant="subheading">{t('reservations.form.party')}</Text>
+            <Text variant="caption" tone="secondary">
+              {t('reservations.form.partyLimit', { max: venue.maxParty })}
+            </Text>
+          </Stack>
+          <Stepper
+            label={t('reservations.form.party')}
+            value={partySize}
+            min={1}
+            max={venue.maxParty}
+            onChange={(size) => choose({ partySize: size })}
+          />
+        </Row>
       </Panel>
       <Stack>
         <SectionHeader title={t('reservations.form.time')} />
