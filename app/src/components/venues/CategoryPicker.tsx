@@ -7,13 +7,17 @@ import { ChipField } from './ChipField';
 interface Props {
   value: Category | undefined;
   onChange: (category: Category) => void;
-  error?: string;
+  /** The form was sent, or tried to go on, without one. */
+  missing?: boolean;
 }
 
-export function CategoryPicker({ value, onChange, error }: Props) {
+export function CategoryPicker({ value, onChange, missing }: Props) {
   const { t } = useTranslation();
   return (
-    <ChipField label={t('venues.profile.category')} error={error}>
+    <ChipField
+      label={t('venues.profile.category')}
+      error={missing ? t('venues.profile.chooseCategory') : undefined}
+    >
       {categories.map((category) => (
         <Chip
           key={category}

@@ -7,15 +7,19 @@ import { Screen } from '../ui';
 interface Props extends ComponentProps<typeof Screen> {
   form: Submission;
   uploading?: boolean;
+  /** Leaves an empty state's own action as the only one. */
+  nothingToSave?: boolean;
 }
 
-export function EditorScreen({ form, uploading, ...screen }: Props) {
+export function EditorScreen({ form, uploading, nothingToSave, ...screen }: Props) {
   const { t } = useTranslation();
   return (
     <Screen
       scroll
       {...screen}
-      footer={<SubmitButton form={form} title={t('common.save')} disabled={uploading} />}
+      footer={
+        !nothingToSave && <SubmitButton form={form} title={t('common.save')} disabled={uploading} />
+      }
     />
   );
 }

@@ -78,7 +78,7 @@ export function NewVenueScreen({ navigation }: ScreenProps<'NewVenue'>) {
               <CategoryPicker
                 value={field.value}
                 onChange={field.onChange}
-                error={field.value ? undefined : fieldState.error?.message}
+                missing={fieldState.invalid && !field.value}
               />
             )}
           />

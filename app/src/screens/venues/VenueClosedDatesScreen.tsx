@@ -47,7 +47,11 @@ function ClosedDatesForm({ venue }: { venue: Venue }) {
   } as const;
 
   return (
-    <EditorScreen title={t('venues.closed.title')} form={form}>
+    <EditorScreen
+      title={t('venues.closed.title')}
+      form={form}
+      nothingToSave={!latest && !form.formState.isDirty}
+    >
       {latest ? (
         <>
           <Panel hint={t('venues.closed.hint')}>

@@ -36,6 +36,7 @@ function PhotosForm({ venue }: { venue: Venue }) {
       subtitle={t('venues.photos.used', { used: photos.length, limit: limits.photosPerVenue })}
       form={form}
       uploading={waiting > 0}
+      nothingToSave={photos.length === 0 && !form.formState.isDirty}
     >
       {photos.length + waiting === 0 ? (
         <EmptyState

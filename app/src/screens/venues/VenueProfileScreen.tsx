@@ -43,7 +43,7 @@ function ProfileForm({ venue }: { venue: Venue }) {
           <CategoryPicker
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.error?.message}
+            missing={fieldState.invalid}
           />
         )}
       />

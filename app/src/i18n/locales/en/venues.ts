@@ -92,6 +92,7 @@ export const venues: typeof portuguese = {
     summary: 'Name, category and contact',
     name: 'Venue name',
     category: 'Category',
+    chooseCategory: 'Choose a category.',
     description: 'Description (optional)',
     descriptionExample: 'A corner bar with cold beer, and samba on Saturdays',
     phone: 'Phone or WhatsApp (optional)',

@@ -91,6 +91,7 @@ export const venues = {
     summary: 'Nome, categoria e contato',
     name: 'Nome do local',
     category: 'Categoria',
+    chooseCategory: 'Escolha uma categoria.',
     description: 'Descrição (opcional)',
     descriptionExample: 'Boteco de esquina, com chope gelado e samba aos sábados',
     phone: 'Telefone ou WhatsApp (opcional)',
