@@ -76,6 +76,8 @@ test.each([
   ['goioere', undefined, 'Goioerê PR'],
   ['SANTA BARBARA DO OESTE', 'sp', "Santa Bárbara d'Oeste SP"],
   ['Parati', 'RJ', 'Paraty RJ'],
+  ['Embu', undefined, 'Embu das Artes SP'],
+  ['Boa Saúde (Januário Cicco)', 'RN', 'Januário Cicco RN'],
   ['S. Paulo', undefined, 'São Paulo SP'],
   ['Palmas - PR', undefined, 'Palmas PR'],
   ['Belém', undefined, 'Belém PA'],

@@ -24,11 +24,15 @@ const importedOverBundled = (imported: Municipality[], bundled: Municipality[]) 
 export async function citiesNamed(db: Db, typed: string, state?: string): Promise<Municipality[]> {
   const [, before = '', suffix] = /^(.+)[-–/,(]\s*(\w\w)\)?$/.exec(typed) ?? [];
   const typedState = field.state.safeParse(suffix).data;
-  const key = placeKey(typedState ? before : typed);
+  const name = (typedState ? before : typed).replace(/\(.*\)/, '');
   const wantedState = state ?? typedState;
   return importedOverBundled(
-    await db.selectFrom('municipalities').selectAll().where('nameKey', '=', key).execute(),
-    bundledMunicipalities().all.filter((city) => city.nameKey === key),
+    await db
+      .selectFrom('municipalities')
+      .selectAll()
+      .where('nameKey', '=', placeKey(name))
+      .execute(),
+    bundledMunicipalities().namedAnywhere(name),
   ).filter((city) => !wantedState || city.state === wantedState);
 }
 

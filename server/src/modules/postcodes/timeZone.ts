@@ -1,4 +1,8 @@
-import { find } from 'geo-tz';
+import { find, setCache } from 'geo-tz';
+import { LRUCache } from 'lru-cache';
+
+// By default it keeps every border that it has read: 45 MB for Brazil's towns alone.
+setCache({ store: new LRUCache<string, object>({ max: 20 }) });
 
 /**
  * The IANA zone of a position. It comes from exact borders, because dozens of towns stand on a

@@ -58,9 +58,20 @@ export const bundledMunicipalities = lazy(() => {
   });
   const byCode = new Map(all.map((city) => [city.code, city]));
   const byName = new Map(all.map((city) => [`${city.state} ${city.nameKey}`, city]));
+  const named = (name: string, state: string) => byName.get(`${state} ${placeKey(name)}`);
+  for (const row of readDataFile('aliases.csv', {
+    alias: z.string(),
+    city: z.string(),
+    state: z.string(),
+  })) {
+    const city = named(row.city, row.state);
+    if (city) byName.set(`${row.state} ${placeKey(row.alias)}`, city);
+  }
+  const states = [...new Set(all.map((city) => city.state))];
   return {
     all,
+    named,
+    namedAnywhere: (name: string) => states.flatMap((state) => named(name, state) ?? []),
     withCode: (code: number) => byCode.get(code),
-    named: (name: string, state: string) => byName.get(`${state} ${placeKey(name)}`),
   };
 });
