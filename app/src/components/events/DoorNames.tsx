@@ -1,10 +1,11 @@
-import { foldText, type DoorEntry, type EventSummary } from '@partiu/contract';
+import { type DoorEntry, type EventSummary } from '@partiu/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShareLink } from '../../hooks/useShareLink';
 import { formatNumber } from '../../utils/format';
+import { searchableName, searchWords } from '../../utils/nameSearch';
 import { layout, space } from '../../utils/theme';
 import {
   Card,
@@ -34,12 +35,12 @@ export function DoorNames({ event, entries }: { event: EventSummary; entries: Do
     () =>
       entries.map((entry) => ({
         ...entry,
-        folded: foldText(`${entry.fullName ?? ''} ${entry.guestName}`),
+        folded: searchableName(entry),
       })),
     [entries],
   );
   const hasArrived = ({ id, arrived }: DoorEntry) => sending[id] ?? arrived;
-  const words = foldText(search).split(' ').filter(Boolean);
+  const words = searchWords(search);
   // A search looks through everyone, so that a name ticked earlier is never taken for a missing one.
   const shown = searchable.filter((entry) =>
     words.length > 0

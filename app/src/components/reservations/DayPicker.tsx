@@ -10,18 +10,22 @@ const DAYS_IN_STRIP = 8;
 interface Props {
   /** Greys the days on which it offers nothing. */
   venue?: Venue;
+  /** Also days that cannot be booked, yesterday among them. */
+  anyDay?: boolean;
   today: string;
   value: string;
   onChange: (date: string) => void;
 }
 
-export function DayPicker({ venue, today, value, onChange }: Props) {
+export function DayPicker({ venue, anyDay, today, value, onChange }: Props) {
   const { t } = useTranslation();
   const { DateTimePicker } = useDevice();
   const [picking, setPicking] = useState(false);
 
-  const soon = Array.from({ length: DAYS_IN_STRIP }, (_, ahead) => shiftDate(today, ahead));
-  const days = [...new Set([...soon, value])].map((date) => {
+  const soon = Array.from({ length: DAYS_IN_STRIP }, (_, index) =>
+    shiftDate(today, anyDay ? index - 1 : index),
+  );
+  const days = [...new Set([...soon, value])].sort().map((date) => {
     const closed = !!venue && offeredSlots(venue, date).length === 0;
     const day = formatDate(date, 'long');
     return {
@@ -48,8 +52,7 @@ export function DayPicker({ venue, today, value, onChange }: Props) {
           mode="date"
           title={t('reservations.form.day')}
           value={value}
-          minDate={today}
-          maxDate={lastBookableDate(today)}
+          {...(!anyDay && { minDate: today, maxDate: lastBookableDate(today) })}
           onPick={onChange}
           onClose={() => setPicking(false)}
         />
