@@ -15,6 +15,8 @@ import { alpha, at, circle, glow, HEIGHT, layers, times, vignette, wash, WIDTH }
 
 const scenes = { counter, danceFloor, facade, table, terrace };
 const DISH_SIDE = 600;
+/** Still sharp on a phone, with about half the pixels to draw and encode. */
+const SCALE = 0.75;
 
 export type SceneName = keyof typeof scenes;
 export type DishArt = PlateArt | ServingArt;
@@ -34,7 +36,7 @@ interface PicturedVenue {
 const render = (drawing: string, width = WIDTH, height = HEIGHT) =>
   sharp(
     Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${drawing}</svg>`,
+      `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" width="${width * SCALE}" height="${height * SCALE}">${drawing}</svg>`,
     ),
   )
     .jpeg({ quality: 88 })

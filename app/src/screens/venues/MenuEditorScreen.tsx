@@ -7,12 +7,12 @@ import {
   Button,
   Chip,
   EmptyState,
+  ListCell,
   Screen,
   SearchField,
   SegmentedTabs,
   useListPadding,
 } from '../../components/ui';
-import { ListCell } from '../../components/venues/ListCell';
 import { ItemLine } from '../../components/venues/menu/ItemLine';
 import { menuLines, type MenuLine, type Sorting } from '../../components/venues/menu/menuLines';
 import { SectionLine } from '../../components/venues/menu/SectionLine';
