@@ -6,6 +6,8 @@ RUN npm ci --workspace server && npm run build && npm ci --workspace server --om
 FROM node:22-bookworm-slim
 WORKDIR /partiu
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
+# Makes glibc give back the memory that a large photo needed.
+ENV MALLOC_MMAP_THRESHOLD_=131072
 COPY --from=build /partiu/package.json ./
 COPY --from=build /partiu/node_modules node_modules
 COPY --from=build /partiu/server server

@@ -41,8 +41,14 @@ async function writeMenu(owner: Actor, venueId: string, venue: SampleVenue) {
   }
 }
 
-async function openVenue(owner: Actor, sample: SampleVenue, photoCount: number) {
-  const { look, crowd, ...details } = sample;
+interface Draft {
+  id: string;
+  owner: Actor;
+  sample: SampleVenue;
+}
+
+async function openVenue({ id, owner, sample }: Draft, photoCount: number) {
+  const { look, crowd } = sample;
   const photos = await pMap(
     look.scenes.slice(0, photoCount),
     (_, index) => upload(owner, venuePhoto(sample, index)),
@@ -50,9 +56,8 @@ async function openVenue(owner: Actor, sample: SampleVenue, photoCount: number) 
       concurrency: 1,
     },
   );
-  const { id } = await owner.createVenue({ ...details, photos });
   await writeMenu(owner, id, sample);
-  const { affected, ...venue } = await owner.updateVenue({ id, published: true, crowd });
+  const { affected, ...venue } = await owner.updateVenue({ id, published: true, crowd, photos });
   return { ...venue, owner };
 }
 
@@ -61,11 +66,16 @@ export async function seedVenues(stage: Stage, testOwner: Actor): Promise<Cast['
   // Venues of one category share their dish photos, so giving them one owner saves uploads.
   const ownerOf = ({ category }: SampleVenue, index: number) =>
     index < TEST_OWNER_VENUES ? testOwner : cycle(owners, categories.indexOf(category));
-  return pMap(
-    sampleVenues,
-    (venue, index) => openVenue(ownerOf(venue, index), venue, index < FULL_GALLERIES ? 3 : 2),
-    { concurrency: 6 },
-  );
+  // One at a time, because an owner's app opens on the venue that they created first.
+  const drafts: Draft[] = [];
+  for (const [index, sample] of sampleVenues.entries()) {
+    const { look, crowd, ...details } = sample;
+    const owner = ownerOf(sample, index);
+    drafts.push({ id: (await owner.createVenue(details)).id, owner, sample });
+  }
+  return pMap(drafts, (draft, index) => openVenue(draft, index < FULL_GALLERIES ? 3 : 2), {
+    concurrency: 6,
+  });
 }
 
 export const seedHost: SeedStep = async (_stage, { owner, venues }) => {
