@@ -17,7 +17,7 @@ function createPicker() {
   picker.ariaLabel = 'Stand-in camera';
   picker.style.cssText =
     'position: fixed; top: 12px; right: 20px; width: 170px; padding: 8px; border-radius: 12px; font: 13px system-ui';
-  picker.add(new Option('Point the camera at…', ''));
+  picker.add(new Option('Point camera at…', ''));
   return picker;
 }
 

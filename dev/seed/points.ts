@@ -4,7 +4,12 @@ import { OPERATOR_TIME_ZONE } from '@partiu/server/modules/challenges/records';
 import { serviceDayAt, slotStart } from '@partiu/server/venueTime';
 import pMap from 'p-map';
 import type { Actor, Cast, SeedStep } from './cast';
-import { operatorChallenges, rewardsByCategory, venueChallenges } from './data/offers';
+import {
+  challengeTitles,
+  operatorChallenges,
+  rewardsByCategory,
+  venueChallenges,
+} from './data/offers';
 import { cycle, seededRandom } from './random';
 
 type Venue = Cast['venues'][number];
@@ -27,7 +32,11 @@ async function offer({ id, owner, category }: Venue, index: number, today: strin
     });
   }
   const own =
-    index === 0 ? venueChallenges : index % 4 === 1 ? [cycle(venueChallenges, index)] : [];
+    index === 0
+      ? venueChallenges
+      : index % 4 === 1
+        ? [{ ...cycle(venueChallenges, index), title: cycle(challengeTitles, (index - 1) / 4) }]
+        : [];
   for (const challenge of own)
     await owner.createChallenge({ id, ...challenge, lastDate: shiftDate(today, 75) });
 }

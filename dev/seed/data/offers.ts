@@ -23,3 +23,16 @@ export const venueChallenges = [
   { title: 'Giro pelo bairro', kind: 'distinct_venues', target: 6, rewardPoints: 80 },
   { title: 'Não perde uma festa', kind: 'events', target: 2, rewardPoints: 70 },
 ] as const;
+
+export const challengeTitles = [
+  'Roteiro da fome',
+  'Até o sol raiar',
+  'Cadeira cativa',
+  'Circuito do sabor',
+  'Presença confirmada',
+  'De casa',
+  'Bate-perna',
+  'Fã de carteirinha',
+  'Bom filho à casa torna',
+  'Volta na quadra',
+];

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { anEvent } from '../../support/events';
 import { aPerson, kmNorthOf } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aChallenge, aPlace, balanceOf, visit } from '../../support/points';
+import { aChallenge, anOperatorChallenge, aPlace, balanceOf, visit } from '../../support/points';
 import { at, FRIDAY, SATURDAY, useServer } from '../../support/useServer';
 
 const server = useServer();
@@ -158,4 +158,14 @@ test('the list has those under way, those of visited venues, then nearby ones by
   expect(second.nextCursor).toBeNull();
   expect((await ana.listChallenges()).items).toHaveLength(3);
   expect(await outcome(ana.listChallenges({ lat: recife.lat }))).toBe('INVALID_INPUT');
+});
+
+test("the operator's challenges count check-ins and events at any venue", async () => {
+  // Over before the other tests' Friday, since they would count for every guest.
+  server.clock.advance(-2 * DAY_MS);
+  const endsAt = at(FRIDAY, '00:00');
+  await anOperatorChallenge(server, { endsAt });
+  await anOperatorChallenge(server, { endsAt, kind: 'events', rewardPoints: 300 });
+  await visit(ana, bar, await aPartyNow(bar));
+  expect((await visit(ana, pub, await aPartyNow(pub))).points).toBe(20 + 50 + 300);
 });

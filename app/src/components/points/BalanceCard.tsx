@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { formatNumber } from '../../utils/format';
 import { radius } from '../../utils/theme';
-import { Card, Icon, Row, Skeleton, Text } from '../ui';
+import { Card, Icon, Row, Skeleton, Text, useTheme } from '../ui';
 import { formatPoints } from './formatPoints';
 
 export function BalanceCard({ onOpenHistory }: { onOpenHistory?: () => void }) {
   const { t } = useTranslation();
   const me = useMe();
+  const ink = useTheme().buttons.points.text;
   if (!me) return <Skeleton height={124} radius={radius.lg} />;
 
   const press = onOpenHistory
@@ -18,29 +19,29 @@ export function BalanceCard({ onOpenHistory }: { onOpenHistory?: () => void }) {
       }
     : {};
   return (
-    <Card gradient="points" padding="lg" gap="xxs" {...press}>
+    <Card gradient="glow" padding="lg" gap="xxs" {...press}>
       <Row gap="xxs">
-        <Text flex variant="overline" tone="onFill">
+        <Text flex variant="overline" color={ink}>
           {t('points.home.balance')}
         </Text>
         {onOpenHistory && (
           <>
-            <Text variant="captionStrong" tone="onFill">
+            <Text variant="captionStrong" color={ink}>
               {t('points.history.link')}
             </Text>
-            <Icon name="chevron-forward" size={16} tone="onFill" />
+            <Icon name="chevron-forward" size={16} color={ink} />
           </>
         )}
       </Row>
-      <Text variant="display" tone="onFill">
+      <Text variant="display" color={ink}>
         {formatNumber(me.points)}{' '}
-        <Text variant="subheading" tone="onFill">
+        <Text variant="subheading" color={ink}>
           {t('points.home.unit', { count: me.points })}
         </Text>
       </Text>
       <Row gap="xxs">
-        <Icon name="sparkles" size={14} tone="onFill" />
-        <Text flex variant="caption" tone="onFill">
+        <Icon name="sparkles" size={14} color={ink} />
+        <Text flex variant="caption" color={ink}>
           {t('points.home.earn', { points: formatPoints(CHECK_IN_POINTS) })}
         </Text>
       </Row>

@@ -12,7 +12,7 @@ export function ChallengeHeading({ challenge }: { challenge: Challenge }) {
       />
       <Stack flex gap="none">
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" numberOfLines={3}>
           {describeGoal(challenge)}
         </Text>
       </Stack>

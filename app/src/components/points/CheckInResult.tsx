@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, IconTile, Notice, Row, SectionHeader, Stack, Text } from '../ui';
+import { Button, Card, Icon, Notice, Row, SectionHeader, Stack, Text, useTheme } from '../ui';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { ChallengeProgress } from './ChallengeProgress';
 import { formatPoints } from './formatPoints';
@@ -16,6 +16,7 @@ export function CheckInResult({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const ink = useTheme().buttons.points.text;
   const { venueId, venueName, pointsAwarded, points, arrived, challenges } = checkIn;
   const finished = challenges.filter(({ completedAt }) => completedAt);
   const underWay = challenges.filter(({ completedAt }) => !completedAt);
@@ -25,28 +26,28 @@ export function CheckInResult({
 
   return (
     <Stack gap="md">
-      <Card gradient="points" padding="xl">
+      <Card gradient="glow" padding="lg">
         <Stack role="status" align="center">
-          <IconTile round icon="checkmark" tone="points" size={64} />
+          <Icon name="checkmark-circle" color={ink} size={56} />
           <Stack gap="none">
-            <Text heading variant="heading" tone="onFill" align="center">
+            <Text heading variant="heading" color={ink} align="center">
               {t('points.scanner.done')}
             </Text>
-            <Text tone="onFill" align="center">
+            <Text color={ink} align="center">
               {venueName}
             </Text>
           </Stack>
           <Stack gap="none">
-            <Text variant="display" tone="onFill" align="center">
+            <Text variant="display" color={ink} align="center">
               {earned}
             </Text>
             {bonus > 0 && (
-              <Text variant="caption" tone="onFill" align="center">
+              <Text variant="caption" color={ink} align="center">
                 {t('points.scanner.breakdown', { checkIn: pointsAwarded, challenges: bonus })}
               </Text>
             )}
           </Stack>
-          <Text variant="bodyStrong" tone="onFill" align="center">
+          <Text variant="bodyStrong" color={ink} align="center">
             {t('points.scanner.newBalance', { points: formatPoints(points) })}
           </Text>
         </Stack>

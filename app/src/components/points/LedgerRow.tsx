@@ -21,7 +21,7 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }) {
       <IconTile round size={44} {...looks[cause]} />
       <Stack flex gap="none">
         <Text variant="bodyStrong">{t(`points.history.causes.${cause}`)}</Text>
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
           {[title, venueName].filter(Boolean).join(' · ')}
         </Text>
       </Stack>

@@ -28,7 +28,7 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const side = Math.min(width - 2 * layout.gutter, height * 0.45);
+  const side = Math.min(width - 2 * layout.gutter, height * 0.4);
 
   const serverNow = Date.parse(batch.serverTime) + Math.max(0, useNow(1000).getTime() - receivedAt);
   const current = batch.codes
@@ -76,7 +76,7 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
         </Text>
       </Stack>
       {!batch.closedBecause && (
-        <Text variant="subheading" align="center">
+        <Text variant="bodyStrong" align="center">
           {t('points.qr.invite', { points: formatPoints(CHECK_IN_POINTS) })}
         </Text>
       )}

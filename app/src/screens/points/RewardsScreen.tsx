@@ -1,4 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@partiu/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BalanceCard } from '../../components/points/BalanceCard';
@@ -13,6 +14,7 @@ import { PagedList, usePullToRefresh } from '../../components/query';
 import { SignInPrompt } from '../../components/shell/SignInPrompt';
 import { EmptyState, IconButton, Screen, SectionHeader, Stack } from '../../components/ui';
 import { useSignedIn } from '../../hooks/useMe';
+import { useRefreshInView } from '../../hooks/useRefreshInView';
 import { openTab } from '../../navigation/actions';
 import {
   useListChallengesInfiniteQuery,
@@ -43,7 +45,7 @@ function Wallet() {
   const venues = useSearchRewardsInfiniteQuery(position);
 
   const refreshPoints = useRefreshPoints();
-  useFocusEffect(refreshPoints);
+  useRefreshInView(refreshPoints, MINUTE_MS);
   const pull = usePullToRefresh(challenges, venues);
   const seeCodes = () => navigation.navigate('Redemptions');
 

@@ -6,6 +6,7 @@ import { readCursor, toPage, wholeList } from '../../db/paging';
 import type { Handler } from '../../module';
 import { visitedVenueIds } from '../checkIns/visitedVenues';
 import { nearest } from '../discover/nearest';
+import { listingHas } from '../points/listingHas';
 import { originOf } from '../points/origin';
 import { visibleVenue } from '../venues/access';
 import { isOpen, openChallenges, withProgress } from './records';
@@ -25,7 +26,7 @@ async function nearbyVenueIds(ctx: UserContext, position: Partial<Position>) {
     {
       ...origin,
       radius: NEARBY_KM,
-      conditions: [sql`id in (select venue_id from challenges where ${isOpen(ctx)})`],
+      conditions: [listingHas('challenges', isOpen(ctx))],
       count: NEARBY_VENUES,
     },
     ['name'],

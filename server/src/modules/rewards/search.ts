@@ -7,11 +7,12 @@ import type { Handler } from '../../module';
 import { visitedVenueIds } from '../checkIns/visitedVenues';
 import { chordFrom, keyOf, nearest, nearestKey, type Found } from '../discover/nearest';
 import { optionalPhotoUrl } from '../photos/photoUrl';
+import { listingHas } from '../points/listingHas';
 import { originOf } from '../points/origin';
 import { rewardsWithVenue } from './catalogue';
 
 const columns = ['name', 'photoIds', 'lat', 'lng'] as const;
-const offersRewards = sql`id in (select venue_id from rewards where active)`;
+const offersRewards = listingHas('rewards', sql`active`);
 
 /** The list has two parts, each nearest first: the venues that the guest has visited, then the others. */
 const place = z.object({ visited: z.boolean(), key: nearestKey });

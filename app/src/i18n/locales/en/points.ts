@@ -185,7 +185,7 @@ export const points: typeof portuguese = {
     name: 'What the guest gets',
     nameExample: 'E.g. A draught beer',
     cost: 'Cost in points',
-    costHint: 'A check-in earns {{points}}, at any venue on Partiu.',
+    costHint: 'For comparison, a check-in earns {{points}}.',
     limits: 'How much you give away',
     stock: 'Stock left',
     stockHint:

@@ -62,7 +62,7 @@ export const points = {
     complete: 'Concluído',
     progress: '{{done}} de {{target}}',
     until: 'Até {{date}}',
-    awaits: 'Só falta o check-in em {{venue}}',
+    awaits: 'Só falta um lugar: {{venue}}',
     emptyTitle: 'Nenhum desafio aberto',
     emptyMessage: 'Quando um lugar perto de você lançar um, ele aparece aqui.',
     anywhere: {
@@ -74,12 +74,12 @@ export const points = {
       events_other: 'Faça check-in em {{count}} eventos',
     },
     atVenue: {
-      checkins_one: 'Faça 1 check-in em {{venue}}',
-      checkins_other: 'Faça {{count}} check-ins em {{venue}}',
+      checkins_one: 'Faça 1 check-in · {{venue}}',
+      checkins_other: 'Faça {{count}} check-ins · {{venue}}',
       distinct_venues_one: 'Visite {{venue}}',
       distinct_venues_other: 'Visite {{count}} lugares, incluindo {{venue}}',
-      events_one: 'Vá a 1 evento de {{venue}}',
-      events_other: 'Vá a {{count}} eventos de {{venue}}',
+      events_one: 'Vá a 1 evento · {{venue}}',
+      events_other: 'Vá a {{count}} eventos · {{venue}}',
     },
   },
   reward: {
@@ -94,7 +94,7 @@ export const points = {
     tooFew: 'Pontos insuficientes: custa {{cost}} e você tem {{balance}}.',
     confirmTitle: 'Resgatar “{{title}}”?',
     confirmMessage:
-      'Você recebe um código para mostrar em {{venue}}. Se não usar em {{days}} dias, os pontos voltam.',
+      'Você recebe um código para mostrar no balcão ({{venue}}). Se não usar em {{days}} dias, os pontos voltam.',
     confirm: 'Trocar {{points}}',
   },
   codes: {
@@ -184,7 +184,7 @@ export const points = {
     name: 'O que a pessoa ganha',
     nameExample: 'Ex.: Um chope',
     cost: 'Custo em pontos',
-    costHint: 'Um check-in vale {{points}}, em qualquer lugar do Partiu.',
+    costHint: 'Para comparar: um check-in vale {{points}}.',
     limits: 'Quanto você quer dar',
     stock: 'Estoque restante',
     stockHint: 'Cada resgate tira um, e um código vencido devolve. Em branco, não tem limite.',
