@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useRoute } from '@react-navigation/native';
 import { useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRequestsBadge } from '../components/floor/useRequestsBadge';
 import { Icon, PillTabBar } from '../components/ui';
 import { usePreferences } from '../hooks/usePreferences';
 import { gateRoute } from './gateRoute';
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator();
 export function TabNavigator() {
   const { t } = useTranslation();
   const tabSet = useRoute().name as TabSet;
+  const waitingRequests = useRequestsBadge(tabSet === 'VenueTabs');
 
   // The next launch opens on the same side.
   const [, change] = usePreferences();
@@ -31,6 +33,7 @@ export function TabNavigator() {
           component={routes[name].component as ComponentType}
           options={{
             title: t(`common.tabs.${name}`),
+            tabBarBadge: name === 'Requests' ? waitingRequests : undefined,
             tabBarIcon: ({ focused, color, size }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} size={size} />
             ),
