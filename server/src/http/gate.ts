@@ -13,6 +13,9 @@ function networkOf(ip: string): string {
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
+export const isOpenToSuspended = ({ access, whileSuspended }: Endpoint) =>
+  access === 'anyone' || whileSuspended;
+
 /** Finds out who calls, and turns away those who may not, before any body is read. */
 export function createGate(services: Services) {
   const countCall = createRateLimiter(services);
@@ -22,7 +25,7 @@ export function createGate(services: Services) {
     request: FastifyRequest,
     reply: FastifyReply,
   ): Promise<Caller | undefined> {
-    const { access, whileSuspended }: Endpoint = endpoints[name];
+    const endpoint: Endpoint = endpoints[name];
     const { authorization } = request.headers;
     const session = authorization
       ? await findSession(services.db, authorization.replace(/^Bearer /i, ''))
@@ -39,8 +42,8 @@ export function createGate(services: Services) {
     }
 
     // A dead token is refused on public routes too, so that the app learns of it at once.
-    if (!session && (authorization || access !== 'anyone')) refuse('UNAUTHENTICATED');
-    if (session?.suspendedAt && access !== 'anyone' && !whileSuspended) refuse('ACCOUNT_SUSPENDED');
+    if (!session && (authorization || endpoint.access !== 'anyone')) refuse('UNAUTHENTICATED');
+    if (session?.suspendedAt && !isOpenToSuspended(endpoint)) refuse('ACCOUNT_SUSPENDED');
     return session;
   };
 }

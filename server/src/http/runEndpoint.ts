@@ -4,6 +4,7 @@ import { transact } from '../db/transaction';
 import type { AnyHandler } from '../module';
 import { lockAccount } from '../modules/accounts/lockAccount';
 import { requireRole } from '../modules/venues/access';
+import { isOpenToSuspended } from './gate';
 import { once } from './idempotency';
 
 interface Call {
@@ -35,7 +36,7 @@ export function runEndpoint(
 
   return transact(services.db, async (db) => {
     if (!user) return handle({ ...contextOf(services), db });
-    await lockAccount(db, user.id);
+    await lockAccount(db, user.id, { evenIfSuspended: isOpenToSuspended(endpoint) });
     const ctx = { ...contextOf(services), db, user };
     // A deleted account has nowhere to keep a key.
     if (!idempotencyKey || endpoint === endpoints.deleteMe) return handle(ctx);

@@ -25,9 +25,18 @@ export async function cancelGuestReservations(ctx: Context, userId: string): Pro
 export async function callOffVenueReservations(ctx: Context, venueId: string): Promise<void> {
   // First, so that nobody is invited to the places that this frees.
   await ctx.db.deleteFrom('waitlistEntries').where('venueId', '=', venueId).execute();
+  // Read once: a guest who changes language between two passes would otherwise be in neither.
+  const tables = await ctx.db
+    .selectFrom('reservations')
+    .leftJoin('users', 'users.id', 'userId')
+    .select(['reservations.id', 'language'])
+    .where('venueId', '=', venueId)
+    .where(startsAfter(ctx.now))
+    .execute();
   for (const language of field.languages) {
-    const inThisLanguage = sql<boolean>`reservations.venue_id = ${venueId} and ${startsAfter(ctx.now)}
-      and not exists (select from users where users.id = reservations.user_id and language <> ${language})`;
-    await applyMove(ctx, 'callOff', inThisLanguage, venueIsGone[language]);
+    const ids = tables
+      .filter((table) => (table.language ?? 'pt-BR') === language)
+      .map(({ id }) => id);
+    await applyMove(ctx, 'callOff', sql`reservations.id = any(${ids})`, venueIsGone[language]);
   }
 }

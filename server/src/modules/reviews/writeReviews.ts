@@ -20,6 +20,7 @@ export const saveReview: Handler<Endpoints['saveReview']> = async (
         )
         .as('hasCheckedIn'),
     ])
+    .forKeyShare()
     .executeTakeFirstOrThrow();
   if (role) refuse('OWN_VENUE');
   if (!hasCheckedIn) refuse('CHECKIN_REQUIRED');

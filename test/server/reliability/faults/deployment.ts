@@ -1,0 +1,69 @@
+import { createDb } from '@partiu/server/db/database';
+import { openPool } from '@partiu/server/db/pool';
+import { postgresQueue } from '@partiu/server/jobs/queue';
+import { afterAll, beforeAll } from 'vitest';
+import { createMovableClock } from '../../../../dev/server/clock';
+import { createStage } from '../../../../dev/server/stage';
+import { startProduction } from '../../../support/production';
+import { startSmtpServer } from '../../../support/smtpServer';
+import { createTestDatabase, testSettings } from '../../../support/testServer';
+import { startProxy } from './proxy';
+
+async function socketOf(pool) {
+  const client = await pool.connect();
+  client.release();
+  const { host, port } = client;
+  return host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
+}
+
+async function deploy() {
+  const [database, smtp] = await Promise.all([createTestDatabase(), startSmtpServer()]);
+  const pool = openPool(database.url, { max: 2 });
+  const toDatabase = await startProxy(await socketOf(pool));
+  const toMail = await startProxy({ host: '127.0.0.1', port: Number(new URL(smtp.url).port) });
+
+  const proxied = new URL(database.url);
+  proxied.host = toDatabase.address;
+  // In the clear, so that the proxy can tell a commit when it sees one.
+  proxied.search = 'sslmode=disable';
+
+  const processes = [];
+  const addProcess = async () =>
+    processes.push(
+      await startProduction({ DATABASE_URL: proxied.href, SMTP_URL: `smtp://${toMail.address}` }),
+    );
+  await addProcess();
+
+  const clock = createMovableClock();
+  const db = createDb(pool);
+  const services = { db, clock: clock.now, queue: postgresQueue, settings: testSettings() };
+  return {
+    databaseUrl: database.url,
+    /** Straight to the database, past the proxy. */
+    pool,
+    smtp,
+    toDatabase,
+    toMail,
+    /** Those that are running, oldest first. */
+    processes,
+    addProcess,
+    killOldest: () => processes.shift().stop('SIGKILL'),
+    stage: () => createStage({ url: processes[0].url, services }, clock),
+    health: async () => (await fetch(`${processes[0].url}/health`)).status,
+    async stop() {
+      await Promise.all(processes.map((running) => running.stop('SIGKILL')));
+      await Promise.all([toDatabase.close(), toMail.close(), smtp.stop(), pool.end()]);
+      await database.drop();
+    },
+  };
+}
+
+export type Deployment = Awaited<ReturnType<typeof deploy>>;
+
+/** The built server, which reaches a database and a mail server of its own through proxies. */
+export function useDeployment() {
+  const deployment = {} as Deployment;
+  beforeAll(async () => void Object.assign(deployment, await deploy()));
+  afterAll(() => deployment.stop());
+  return deployment;
+}
