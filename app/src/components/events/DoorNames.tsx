@@ -1,5 +1,4 @@
 import { type DoorEntry, type EventSummary } from '@partiu/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +9,7 @@ import { layout, space } from '../../utils/theme';
 import {
   Card,
   EmptyState,
-  ListCell,
+  List,
   ProgressBar,
   SearchField,
   SegmentedTabs,
@@ -68,15 +67,12 @@ export function DoorNames({ event, entries }: { event: EventSummary; entries: Do
       <Stack style={styles.search}>
         <SearchField label={t('events.door.search')} value={search} onChangeText={setSearch} />
       </Stack>
-      <FlashList
+      <List
         // Results start at the top, wherever the whole list had been scrolled to.
         key={words.length > 0 ? 'found' : 'all'}
         data={shown}
-        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         contentContainerStyle={padding}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <DoorRow
             entry={{ ...item, arrived: hasArrived(item) }}

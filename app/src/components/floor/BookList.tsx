@@ -1,5 +1,4 @@
 import type { Booking, DayBook } from '@partiu/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
@@ -10,7 +9,7 @@ import { dataToShow, type Query } from '../query/QueryView';
 import {
   Button,
   EmptyState,
-  ListCell,
+  List,
   SearchField,
   SegmentedTabs,
   Sheet,
@@ -85,16 +84,13 @@ export function BookList({ query, dayPicker }: { query: Query<DayBook>; dayPicke
 
   return (
     <>
-      <FlashList
+      <List
         {...usePullToRefresh(query)}
         data={view?.rows}
         keyExtractor={(row) => (isBooking(row) ? row.id : row.slot)}
         getItemType={(row) => (isBooking(row) ? 'booking' : 'slot')}
         renderItem={renderRow}
-        CellRendererComponent={ListCell}
         contentContainerStyle={useListPadding()}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryView query={query}>

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { failureSentence } from '../../i18n/sentences';
 import { space } from '../../utils/theme';
-import { ListCell, Notice, useListPadding, useTheme } from '../ui';
+import { List, Notice, useListPadding, useTheme } from '../ui';
 import { dataToShow, QueryView, type Query } from './QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -22,7 +22,7 @@ interface Paging<Item> {
 const idOf = ({ id }: Identified) => id;
 const Gap = () => <View style={styles.gap} />;
 
-/** The props that make any FlashList a paged one. `PagedList` is the plain case. */
+/** The props that make any `List` a paged one. `PagedList` is the plain case. */
 export function usePagedList<Item extends Identified>({
   query,
   empty,
@@ -73,11 +73,7 @@ export function usePagedList<Item extends Identified>({
     keyExtractor: idOf,
     onEndReached: () => setAtEnd(hasMore),
     onEndReachedThreshold: 1,
-    keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
-    // FlashList would hold the old first row in place, hiding a new one above it.
-    maintainVisibleContentPosition: { disabled: true },
-    CellRendererComponent: ListCell,
     ItemSeparatorComponent: Gap,
     ListEmptyComponent: (
       <QueryView query={query} skeleton={skeleton}>
@@ -98,7 +94,7 @@ export function PagedList<Item extends Identified>({
   ...list
 }: Props<Item>) {
   const paged = usePagedList<Item>({ query, empty, skeleton, keepPrevious });
-  return <FlashList contentContainerStyle={useListPadding()} {...paged} {...list} />;
+  return <List contentContainerStyle={useListPadding()} {...paged} {...list} />;
 }
 
 const styles = StyleSheet.create({ gap: { height: space.md }, footer: { marginTop: space.lg } });

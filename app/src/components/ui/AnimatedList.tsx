@@ -1,11 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { List, type ListProps } from './List';
 
-export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
-
-/** A FlashList that takes `useScrollTracking`'s handler. The cast restores the item's type. */
-export const AnimatedList = Animated.createAnimatedComponent(FlashList) as unknown as <Item>(
+/** A `List` that takes `useScrollTracking`'s handler. The cast restores the item's type. */
+export const AnimatedList = Animated.createAnimatedComponent(List) as unknown as <Item>(
   props: ListProps<Item>,
 ) => ReactNode;
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space } from '../../utils/theme';
-import { AnimatedList, useScrollTracking, type ListProps } from './AnimatedList';
+import { AnimatedList, useScrollTracking } from './AnimatedList';
 import { ScrollFrost } from './Frost';
-import { ListCell } from './ListCell';
 import { Gradient } from './Gradient';
+import type { ListProps } from './List';
 import { Screen } from './Screen';
 import { ScreenBanner } from './ScreenBanner';
 import { Text } from './Text';
@@ -74,10 +74,7 @@ export function HeroList<Item>({
         <ScreenBanner />
       </View>
       <AnimatedList
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: footer ? space.lg : clearance }}
-        keyboardShouldPersistTaps="handled"
         {...list}
         onScroll={onScroll}
         scrollEventThrottle={16}

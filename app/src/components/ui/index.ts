@@ -22,7 +22,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { isLargeText } from './isLargeText';
-export { ListCell } from './ListCell';
+export { List } from './List';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { Panel } from './Panel';

@@ -1,6 +1,5 @@
 import { WIDE_KM, type EventSummary } from '@partiu/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NoOrigin } from '../../components/addresses/NoOrigin';
@@ -11,6 +10,7 @@ import { dayHeading } from '../../components/events/eventText';
 import { usePagedList } from '../../components/query';
 import {
   EmptyState,
+  List,
   Row,
   Screen,
   SectionHeader,
@@ -57,7 +57,7 @@ export function EventsScreen() {
         <OriginSelector />
         <RadiusChips value={radius} onChange={setRadius} />
       </Row>
-      <FlashList
+      <List
         // Another place or radius starts again from tonight.
         key={[origin?.source, origin?.label, radius].join()}
         {...list}

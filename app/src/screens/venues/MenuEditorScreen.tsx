@@ -1,13 +1,12 @@
 import type { MenuSection } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   Chip,
   EmptyState,
-  ListCell,
+  List,
   Screen,
   SearchField,
   SegmentedTabs,
@@ -90,16 +89,12 @@ function MenuOutline({ sections }: { sections: MenuSection[] }) {
         )
       }
     >
-      <FlashList
+      <List
         data={menuLines(sections, search, sorting)}
         renderItem={renderLine}
-        CellRendererComponent={ListCell}
         keyExtractor={(line) => line.id}
         getItemType={(line) => line.kind}
         contentContainerStyle={padding}
-        keyboardShouldPersistTaps="handled"
-        // It would scroll after a row that is moved.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           sorting ? (
             <SegmentedTabs
