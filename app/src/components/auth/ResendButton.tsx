@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useNow } from '../../hooks/useNow';
+import { usePhoneClock } from '../../hooks/useNow';
 import { currentLanguage } from '../../i18n';
 import { useRequestSignInCodeMutation } from '../../services/api/session';
 import { Button, Text, useToast } from '../ui';
@@ -13,7 +13,7 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
   const toast = useToast();
   const [requestCode] = useRequestSignInCodeMutation();
   const [sentAt, setSentAt] = useState(Date.now);
-  const waited = Math.max(0, Math.round((useNow(1000).getTime() - sentAt) / 1000));
+  const waited = Math.max(0, Math.round((usePhoneClock(1000) - sentAt) / 1000));
 
   const resend = useAction(
     async () => {

@@ -2,8 +2,9 @@ import { CHECK_IN_POINTS, QR_BUCKET_MS, type Answer, type Endpoints } from '@par
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+// Held at 6.3.1: later versions bundle a CSS parser, only to draw SVG logos.
 import QRCode from 'react-native-qrcode-svg';
-import { useNow } from '../../hooks/useNow';
+import { usePhoneClock } from '../../hooks/useNow';
 import { failureSentence } from '../../i18n/sentences';
 import { layout, space } from '../../utils/theme';
 import { EmptyState, makeStyles, Notice, ProgressBar, Stack, Text, useTheme } from '../ui';
@@ -30,7 +31,7 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
   const { width, height } = useWindowDimensions();
   const side = Math.min(width - 2 * layout.gutter, height * 0.4);
 
-  const serverNow = Date.parse(batch.serverTime) + Math.max(0, useNow(1000).getTime() - receivedAt);
+  const serverNow = Date.parse(batch.serverTime) + Math.max(0, usePhoneClock(1000) - receivedAt);
   const current = batch.codes
     .map(({ payload, validFrom }) => ({
       payload,

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import type { AxiosRequestConfig } from 'axios';
-import { serverLost } from '../../store/connection';
+import { clocksCompared, serverLost } from '../../store/connection';
 import type { StoreServices } from '../../store/services';
 import { selectToken, signedOut, type WithSession } from '../../store/session';
 import type { DeviceServices, PickedPhoto } from '../device';
@@ -28,8 +28,6 @@ export const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (call, store
   const token = currentToken();
 
   const headers: Record<string, string> = {};
-  // Left alone, axios labels a React Native form as URL-encoded, which Android refuses to send.
-  if (photo) headers['Content-Type'] = 'multipart/form-data';
   if (isWrite && token) {
     const input = JSON.stringify(call);
     const key = unansweredWrites.get(input) ?? nanoid();
@@ -43,6 +41,8 @@ export const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (call, store
     const upload = photo && (await asUpload(photo, device));
     const response = await http.request({ ...request, ...upload, headers, signal: store.signal });
     forgetKeys();
+    const { date } = response.headers;
+    if (date) store.dispatch(clocksCompared(Date.parse(date) - Date.now()));
     return { data: response.data };
   } catch (error) {
     if (store.signal.aborted) return { error: { code: 'UNKNOWN' } };
