@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Services } from './context';
 import { createDb } from './db/database';
-import { openPool } from './db/pool';
+import { impatient, openPool } from './db/pool';
 import { prepareDatabase } from './db/prepare';
 import { buildHttp } from './http/buildHttp';
 import { postgresQueue } from './jobs/queue';
@@ -34,12 +34,7 @@ export async function startServer({
 }: ServerOptions) {
   await prepareDatabase(databaseUrl, log);
 
-  // All below the app's 15 seconds, so that it hears a refusal rather than nothing.
-  const pool = openPool(databaseUrl, {
-    statement_timeout: 10_000,
-    query_timeout: 12_000,
-    idle_in_transaction_session_timeout: 12_000,
-  });
+  const pool = openPool(databaseUrl, impatient);
   const services: Services = { db: createDb(pool), clock, queue: postgresQueue, settings };
   const http = await buildHttp(services, log);
   const url = await http.listen({ host, port }).catch((error: Error) => {

@@ -1,5 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { prepareStatements } from './prepareStatements';
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 
@@ -9,6 +10,16 @@ types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
+/** For a running server's pools, so that no lock and no dead connection holds anything for long. */
+export const impatient: pg.PoolConfig = {
+  // All below the app's 15 seconds, so that it hears a refusal rather than nothing.
+  statement_timeout: 10_000,
+  query_timeout: 12_000,
+  idle_in_transaction_session_timeout: 12_000,
+  // Only in this mode does pg close a connection whose query timed out. Otherwise it returns to the pool.
+  pipeline: true,
+};
+
 export function openPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   // Like psql, and unlike pg, fall back on the system's user even when $USER is unset.
   if (!new URL(databaseUrl).username) pg.defaults.user ??= userInfo().username;
@@ -17,11 +28,12 @@ export function openPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.P
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     types,
     ...options,
   });
   // A lost connection fails its query and leaves the pool. Unheard, the event would end the process.
   const alreadyReported = () => {};
   pool.on('error', alreadyReported).on('connect', (client) => client.on('error', alreadyReported));
-  return pool;
+  return pool.on('connect', prepareStatements);
 }

@@ -2,7 +2,7 @@ import { Logger as WorkerLogger, run, runMigrations, type TaskList } from 'graph
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { createDb } from '../db/database';
-import { openPool } from '../db/pool';
+import { impatient, openPool } from '../db/pool';
 import { lockName } from '../db/transaction';
 import { repeat } from './repeat';
 
@@ -21,7 +21,7 @@ export const migrateQueue = (pgPool: Pool, log: Logger) =>
 
 /** Works the queue, on connections of its own so that a backlog takes none from requests. */
 export function startWorker(databaseUrl: string, taskList: TaskList, log: Logger) {
-  const pgPool = openPool(databaseUrl, { max: 4 });
+  const pgPool = openPool(databaseUrl, { ...impatient, max: 4 });
 
   // A runner gives up when it cannot record a result, as in a database outage, so a new one follows it.
   const stopRunning = repeat(1000, async (stopping) => {
@@ -40,7 +40,11 @@ export function startWorker(databaseUrl: string, taskList: TaskList, log: Logger
         void runner.stop().catch((err) => log.warn({ err }, 'queue did not stop cleanly'));
       if (stopping.aborted) stop();
       stopping.addEventListener('abort', stop);
-      await runner.promise.finally(() => stopping.removeEventListener('abort', stop));
+      // One that has given up may never settle its promise, so its successor does not wait for that.
+      const gaveUp = new Promise((resolve) => runner.events.once('pool:fatalError', resolve));
+      await Promise.race([runner.promise, gaveUp.then(stop)]).finally(() =>
+        stopping.removeEventListener('abort', stop),
+      );
     } catch (err) {
       log.error({ err }, 'queue interrupted');
     }

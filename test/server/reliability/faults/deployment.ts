@@ -1,7 +1,7 @@
 import { createDb } from '@partiu/server/db/database';
 import { openPool } from '@partiu/server/db/pool';
 import { postgresQueue } from '@partiu/server/jobs/queue';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFailed } from 'vitest';
 import { createMovableClock } from '../../../../dev/server/clock';
 import { createStage } from '../../../../dev/server/stage';
 import { startProduction } from '../../../support/production';
@@ -60,10 +60,22 @@ async function deploy() {
 
 export type Deployment = Awaited<ReturnType<typeof deploy>>;
 
+async function showTrouble({ processes, pool }: Deployment) {
+  const lines = processes.flatMap((running) => running.output().split('\n'));
+  console.error(
+    lines
+      .filter((line) => !line.startsWith('{"level":30'))
+      .slice(-40)
+      .join('\n'),
+  );
+  console.error((await pool.query('select * from graphile_worker.jobs limit 5')).rows);
+}
+
 /** The built server, which reaches a database and a mail server of its own through proxies. */
 export function useDeployment() {
   const deployment = {} as Deployment;
   beforeAll(async () => void Object.assign(deployment, await deploy()));
+  beforeEach(() => onTestFailed(() => showTrouble(deployment)));
   afterAll(() => deployment.stop());
   return deployment;
 }

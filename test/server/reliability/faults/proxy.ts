@@ -44,7 +44,7 @@ export async function startProxy(target: NetConnectOpts) {
     },
     /** New connections work again. Those that fell silent stay so. */
     comeBack: () => void (newcomers = 'pass'),
-    dropSilentLinks: () => links.forEach((link) => link.silent && link.cut()),
+    silentLinks: () => [...links].filter(({ silent }) => silent),
     /** Requests arrive, and the connection breaks in place of each answer. */
     dropAnswers() {
       loses = (_, link) => {
