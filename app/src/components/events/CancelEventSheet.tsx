@@ -1,8 +1,8 @@
-import { endpoints, limits, type EventSummary } from '@partiu/contract';
+import { endpoints, type EventSummary } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { useCancelEventMutation } from '../../services/api/events';
-import { FormTextField, SubmitButton, useSubmitForm } from '../form';
-import { Button, Sheet, useToast } from '../ui';
+import { ReasonSheet } from '../form';
+import { Button } from '../ui';
 
 interface Props {
   event: EventSummary;
@@ -12,35 +12,21 @@ interface Props {
 
 export function CancelEventSheet({ event: { id, name }, open, onClose }: Props) {
   const { t } = useTranslation();
-  const toast = useToast();
   const [cancelEvent] = useCancelEventMutation();
-  const form = useSubmitForm({
-    schema: endpoints.cancelEvent.input,
-    defaultValues: { reason: '' },
-    askBeforeLeaving: false,
-    send: (values) => cancelEvent({ id, ...values }).unwrap(),
-    onSaved() {
-      onClose();
-      toast.success(t('events.cancel.done'));
-    },
-  });
 
   return (
-    <Sheet
+    <ReasonSheet
       open={open}
       onClose={onClose}
       title={t('events.cancel.title', { name })}
       subtitle={t('events.cancel.message')}
+      schema={endpoints.cancelEvent.input}
+      label={t('events.cancel.reason')}
+      submitTitle={t('events.cancel.action')}
+      doneMessage={t('events.cancel.done')}
+      send={(reason) => cancelEvent({ id, reason }).unwrap()}
     >
-      <FormTextField
-        multiline
-        control={form.control}
-        name="reason"
-        label={t('events.cancel.reason')}
-        limit={limits.note}
-      />
-      <SubmitButton form={form} variant="danger" title={t('events.cancel.action')} />
       <Button variant="ghost" title={t('events.cancel.keep')} onPress={onClose} />
-    </Sheet>
+    </ReasonSheet>
   );
 }
