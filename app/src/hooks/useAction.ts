@@ -1,12 +1,14 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../components/ui';
+import { useConfirm, useToast, type Question } from '../components/ui';
 import { failureSentence } from '../i18n/sentences';
 import { asFailure, type Failure } from '../services/api';
 import { useOnline } from './useOnline';
 import { useRequireSignIn } from './useRequireSignIn';
 
-interface Options {
+interface Options<Args extends unknown[]> {
+  /** Asked first. Unless the person agrees, nothing is sent. */
+  confirm?: Question | ((...args: Args) => Question);
   /** Return true when the screen shows the failure itself; otherwise it becomes a toast. */
   onFailure?: (failure: Failure) => boolean | void;
   /** For the steps of sign-in, which need no account and may be tried with no signal. */
@@ -16,10 +18,11 @@ interface Options {
 /** A write behind a button: needs an account and a connection, and is never sent twice at once. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
-  { onFailure, beforeSignIn }: Options = {},
+  { confirm, onFailure, beforeSignIn }: Options<NoInfer<Args>> = {},
 ) {
   const { t } = useTranslation();
   const toast = useToast();
+  const ask = useConfirm();
   const requireSignIn = useRequireSignIn();
   const offline = !useOnline() && !beforeSignIn;
   const [busy, setBusy] = useState(false);
@@ -32,8 +35,10 @@ export function useAction<Args extends unknown[]>(
     if (!beforeSignIn && !requireSignIn()) return;
 
     running.current = true;
-    setBusy(true);
     try {
+      const question = typeof confirm === 'function' ? confirm(...args) : confirm;
+      if (question && !(await ask(question))) return;
+      setBusy(true);
       await action(...args);
     } catch (error) {
       if (!onFailure?.(asFailure(error))) toast.error(failureSentence(error));

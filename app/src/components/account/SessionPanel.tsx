@@ -17,18 +17,19 @@ export function SessionPanel({ me }: { me: User | null }) {
   const [signOutEverywhere] = useSignOutEverywhereMutation();
   const [deleting, setDeleting] = useState(false);
 
-  const ask = (about: 'signOut' | 'signOutEverywhere') =>
-    confirm({
-      title: t(`account.${about}.title`),
-      message: t(`account.${about}.message`),
-      confirmTitle: t(`account.${about}.action`),
-    });
-
-  const everywhere = useAction(async () => {
-    if (!(await ask('signOutEverywhere'))) return;
-    await signOutEverywhere().unwrap();
-    dispatch(signedOut({ expired: false }));
+  const question = (about: 'signOut' | 'signOutEverywhere') => ({
+    title: t(`account.${about}.title`),
+    message: t(`account.${about}.message`),
+    confirmTitle: t(`account.${about}.action`),
   });
+
+  const everywhere = useAction(
+    async () => {
+      await signOutEverywhere().unwrap();
+      dispatch(signedOut({ expired: false }));
+    },
+    { confirm: question('signOutEverywhere') },
+  );
 
   return (
     <>
@@ -37,7 +38,7 @@ export function SessionPanel({ me }: { me: User | null }) {
           icon="log-out"
           tone="neutral"
           title={t('account.signOut.action')}
-          onPress={async () => (await ask('signOut')) && signOut()}
+          onPress={async () => (await confirm(question('signOut'))) && signOut()}
         />
         <PanelRow
           icon="phone-portrait"

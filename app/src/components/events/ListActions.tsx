@@ -6,7 +6,7 @@ import { openTab } from '../../navigation/actions';
 import { useJoinListMutation, useLeaveListMutation } from '../../services/api/events';
 import { WaitlistButton } from '../reservations/WaitlistButton';
 import { OfflineNote } from '../shell/OfflineNote';
-import { Button, Icon, Row, Text, useCelebration, useConfirm, useToast } from '../ui';
+import { Button, Icon, Row, Text, useCelebration, useToast } from '../ui';
 import { counted, priceRange } from './eventText';
 
 const FEW_PLACES = 20;
@@ -21,12 +21,12 @@ export function ListActions({ event, now }: Props) {
   const { t } = useTranslation();
   const phase = eventPhase(event, now);
   if (phase === 'cancelled' || phase === 'over')
-    return <Barred title={t(`events.list.${phase}`)} />;
+    return <DisabledButton title={t(`events.list.${phase}`)} />;
   if (phase === 'running')
     return (
       <Row>
-        {event.going ? <OnTheList /> : <Barred flex title={t('events.list.closed')} />}
-        <CheckIn flex />
+        {event.going ? <OnTheList /> : <DisabledButton flex title={t('events.list.closed')} />}
+        <CheckInButton flex />
       </Row>
     );
 
@@ -56,7 +56,7 @@ function NotGoing({ event }: Pick<Props, 'event'>) {
   if (left <= 0)
     return (
       <>
-        <Barred title={t('events.status.full')} />
+        <DisabledButton title={t('events.status.full')} />
         <WaitlistButton target={{ eventId: event.id }} />
       </>
     );
@@ -83,21 +83,23 @@ function NotGoing({ event }: Pick<Props, 'event'>) {
 
 function Going({ event, now }: Props) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const toast = useToast();
   const [leaveList] = useLeaveListMutation();
-  const leave = useAction(async () => {
-    const agreed = await confirm({
-      title: t('events.list.ask.title'),
-      message: t('events.list.ask.message'),
-      confirmTitle: t('events.list.ask.confirm'),
-      cancelTitle: t('events.list.ask.cancel'),
-      variant: 'danger',
-    });
-    if (!agreed) return;
-    await leaveList({ id: event.id }).unwrap();
-    toast.info(t('events.list.left'));
-  });
+  const leave = useAction(
+    async () => {
+      await leaveList({ id: event.id }).unwrap();
+      toast.info(t('events.list.left'));
+    },
+    {
+      confirm: {
+        title: t('events.list.ask.title'),
+        message: t('events.list.ask.message'),
+        confirmTitle: t('events.list.ask.confirm'),
+        cancelTitle: t('events.list.ask.cancel'),
+        variant: 'danger',
+      },
+    },
+  );
 
   return (
     <>
@@ -111,7 +113,7 @@ function Going({ event, now }: Props) {
           onPress={leave.run}
         />
       </Row>
-      {isEventCheckInOpen(event.startsAt, now) && <CheckIn />}
+      {isEventCheckInOpen(event.startsAt, now) && <CheckInButton />}
     </>
   );
 }
@@ -128,7 +130,7 @@ function OnTheList() {
   );
 }
 
-function CheckIn({ flex }: { flex?: boolean }) {
+function CheckInButton({ flex }: { flex?: boolean }) {
   const { t } = useTranslation();
   return (
     <Button
@@ -140,6 +142,6 @@ function CheckIn({ flex }: { flex?: boolean }) {
   );
 }
 
-const Barred = (button: { title: string; flex?: boolean }) => (
+const DisabledButton = (button: { title: string; flex?: boolean }) => (
   <Button {...button} disabled onPress={() => {}} />
 );

@@ -3,23 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useDuplicateEventMutation } from '../../services/api/events';
 import { formatDate } from '../../utils/format';
-import { useConfirm, useToast } from '../ui';
+import { useToast } from '../ui';
 
 /** It asks first, since guests see the copy at once. */
 export function useDuplicateEvent({ id, name }: EventSummary) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const toast = useToast();
   const [duplicateEvent] = useDuplicateEventMutation();
 
-  return useAction(async () => {
-    const agreed = await confirm({
-      title: t('events.duplicate.title', { name }),
-      message: t('events.duplicate.message'),
-      confirmTitle: t('events.duplicate.short'),
-    });
-    if (!agreed) return;
-    const copy = await duplicateEvent({ id }).unwrap();
-    toast.success(t('events.duplicate.done', { date: formatDate(copy.date) }));
-  });
+  return useAction(
+    async () => {
+      const copy = await duplicateEvent({ id }).unwrap();
+      toast.success(t('events.duplicate.done', { date: formatDate(copy.date) }));
+    },
+    {
+      confirm: {
+        title: t('events.duplicate.title', { name }),
+        message: t('events.duplicate.message'),
+        confirmTitle: t('events.duplicate.short'),
+      },
+    },
+  );
 }

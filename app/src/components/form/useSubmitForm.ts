@@ -57,5 +57,5 @@ export function useSubmitForm<Input extends FieldValues, Output, Saved>({
   );
 
   const submit = () => void form.handleSubmit((values) => run(values))();
-  return { ...form, submit, busy, offline, failure };
+  return { ...form, submit, busy, offline, failure, withoutAsking };
 }

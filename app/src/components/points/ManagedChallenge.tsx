@@ -3,29 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useEndChallengeMutation } from '../../services/api/points';
-import { Badge, Button, Card, Divider, Row, Text, useConfirm, useToast } from '../ui';
+import { Badge, Button, Card, Divider, Row, Text, useToast } from '../ui';
 import { ChallengeHeading } from './ChallengeHeading';
 import { describeEnd } from './challengeWords';
 import { formatPts } from './formatPoints';
 
 export function ManagedChallenge({ challenge }: { challenge: Challenge }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const toast = useToast();
-  const [endChallenge, { isLoading }] = useEndChallengeMutation();
+  const [endChallenge] = useEndChallengeMutation();
   const { id, title, rewardPoints } = challenge;
 
-  const end = useAction(async () => {
-    const agreed = await confirm({
-      title: t('points.manageChallenges.endTitle', { title }),
-      message: t('points.manageChallenges.endMessage'),
-      confirmTitle: t('points.manageChallenges.endConfirm'),
-      variant: 'danger',
-    });
-    if (!agreed) return;
-    await endChallenge({ id }).unwrap();
-    toast.success(t('points.manageChallenges.ended'));
-  });
+  const end = useAction(
+    async () => {
+      await endChallenge({ id }).unwrap();
+      toast.success(t('points.manageChallenges.ended'));
+    },
+    {
+      confirm: {
+        title: t('points.manageChallenges.endTitle', { title }),
+        message: t('points.manageChallenges.endMessage'),
+        confirmTitle: t('points.manageChallenges.endConfirm'),
+        variant: 'danger',
+      },
+    },
+  );
 
   return (
     <Card>
@@ -41,7 +43,7 @@ export function ManagedChallenge({ challenge }: { challenge: Challenge }) {
           variant="ghostDanger"
           title={t('points.manageChallenges.end')}
           label={t('points.manageChallenges.endNamed', { title })}
-          loading={isLoading}
+          loading={end.busy}
           disabled={end.offline}
           onPress={end.run}
         />

@@ -12,7 +12,7 @@ const LOW_STOCK = 10;
 /** It draws no frame: put it in a Card. */
 export function RewardRow({ reward }: { reward: Reward }) {
   const { t } = useTranslation();
-  const { run, offline, missing, sending } = useRedeem(reward);
+  const { run, offline, missing, busy } = useRedeem(reward);
   const { title, costPoints, stock, perGuestLimit } = reward;
 
   function note() {
@@ -44,7 +44,7 @@ export function RewardRow({ reward }: { reward: Reward }) {
           variant={missing > 0 ? 'secondary' : 'points'}
           title={t('points.reward.redeem')}
           label={t('points.reward.redeemNamed', { title })}
-          loading={sending}
+          loading={busy}
           disabled={offline}
           onPress={run}
         />

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useRedeemRewardMutation } from '../../services/api/points';
 import { formatNumber } from '../../utils/format';
-import { haptics, useConfirm, useToast } from '../ui';
+import { haptics, useToast, type Question } from '../ui';
 import { formatPoints } from './formatPoints';
 import { useRefreshPoints } from './useRefreshPoints';
 
@@ -13,35 +13,37 @@ import { useRefreshPoints } from './useRefreshPoints';
 export function useRedeem({ id, title, venueName, costPoints }: Reward) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const toast = useToast();
   const refreshPoints = useRefreshPoints();
-  const [redeem, { isLoading }] = useRedeemRewardMutation();
+  const [redeem] = useRedeemRewardMutation();
   const balance = useMe()?.points;
   const missing = balance === undefined ? 0 : Math.max(0, costPoints - balance);
 
-  const { run, offline } = useAction(async () => {
-    if (missing > 0) {
-      // In case a refund has come in that this phone has not heard of.
-      refreshPoints();
-      return toast.error(
-        t('points.reward.tooFew', {
-          cost: formatNumber(costPoints),
-          balance: formatNumber(balance ?? 0),
-        }),
-      );
-    }
-    const agreed = await confirm({
-      title: t('points.reward.confirmTitle', { title }),
-      message: t('points.reward.confirmMessage', { venue: venueName, days: CODE_LIFETIME_DAYS }),
-      confirmTitle: t('points.reward.confirm', { points: formatPoints(costPoints) }),
-      variant: 'points',
-    });
-    if (!agreed) return;
-    const code = await redeem({ id, costPoints }).unwrap();
-    haptics.success();
-    navigation.navigate('Redemption', { id: code.id });
-  });
+  const question: Question = {
+    title: t('points.reward.confirmTitle', { title }),
+    message: t('points.reward.confirmMessage', { venue: venueName, days: CODE_LIFETIME_DAYS }),
+    confirmTitle: t('points.reward.confirm', { points: formatPoints(costPoints) }),
+    variant: 'points',
+  };
 
-  return { run, offline, missing, sending: isLoading };
+  const trade = useAction(
+    async () => {
+      if (missing > 0) {
+        // In case a refund has come in that this phone has not heard of.
+        refreshPoints();
+        return toast.error(
+          t('points.reward.tooFew', {
+            cost: formatNumber(costPoints),
+            balance: formatNumber(balance ?? 0),
+          }),
+        );
+      }
+      const code = await redeem({ id, costPoints }).unwrap();
+      haptics.success();
+      navigation.navigate('Redemption', { id: code.id });
+    },
+    { confirm: missing > 0 ? undefined : question },
+  );
+
+  return { ...trade, missing };
 }

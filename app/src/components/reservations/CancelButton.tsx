@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useMoveReservationMutation } from '../../services/api/reservations';
 import { formatDate } from '../../utils/format';
-import { Button, useConfirm, useToast } from '../ui';
+import { Button, useToast } from '../ui';
 
 interface Props extends Pick<ComponentProps<typeof Button>, 'title' | 'size' | 'style'> {
   reservation: Reservation;
@@ -12,28 +12,27 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'title' | 'size' | '
 
 export function CancelButton({ reservation: { id, venue, date, slot }, ...button }: Props) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const toast = useToast();
   const [move] = useMoveReservationMutation();
-  const cancel = useAction(async () => {
-    await move({ id, status: 'cancelled' }).unwrap();
-    toast.success(t('reservations.cancel.done'));
-  });
-
-  async function askFirst() {
-    const sure = await confirm({
-      title: t('reservations.cancel.title'),
-      message: t('reservations.cancel.message', {
-        venue: venue.name,
-        day: formatDate(localStartOf(date, slot), 'long'),
-        slot,
-      }),
-      confirmTitle: t('reservations.cancel.confirm'),
-      cancelTitle: t('reservations.cancel.keep'),
-      variant: 'danger',
-    });
-    if (sure) await cancel.run();
-  }
+  const cancel = useAction(
+    async () => {
+      await move({ id, status: 'cancelled' }).unwrap();
+      toast.success(t('reservations.cancel.done'));
+    },
+    {
+      confirm: {
+        title: t('reservations.cancel.title'),
+        message: t('reservations.cancel.message', {
+          venue: venue.name,
+          day: formatDate(localStartOf(date, slot), 'long'),
+          slot,
+        }),
+        confirmTitle: t('reservations.cancel.confirm'),
+        cancelTitle: t('reservations.cancel.keep'),
+        variant: 'danger',
+      },
+    },
+  );
 
   return (
     <Button
@@ -41,7 +40,7 @@ export function CancelButton({ reservation: { id, venue, date, slot }, ...button
       variant="ghostDanger"
       loading={cancel.busy}
       disabled={cancel.offline}
-      onPress={askFirst}
+      onPress={cancel.run}
     />
   );
 }

@@ -4,61 +4,48 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDeleteReviewMutation, useSaveReviewMutation } from '../../services/api/account';
 import { photoUri } from '../../utils/photoUri';
 import { radius } from '../../utils/theme';
 import { FormTextField, SubmitButton, useSubmitForm } from '../form';
-import {
-  Button,
-  Card,
-  FieldNote,
-  Photo,
-  Screen,
-  Stack,
-  StarsInput,
-  Text,
-  useConfirm,
-  useToast,
-} from '../ui';
+import { Button, Card, FieldNote, Photo, Screen, Stack, StarsInput, Text, useToast } from '../ui';
 
 const verdicts = ['awful', 'poor', 'fair', 'good', 'great'] as const;
 
 export function ReviewForm({ venue: { id, name, photos, myReview } }: { venue: Venue }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const confirm = useConfirm();
   const navigation = useNavigation();
   const [saveReview] = useSaveReviewMutation();
-  const [deleteReview, { isLoading: deleting }] = useDeleteReviewMutation();
+  const [deleteReview] = useDeleteReviewMutation();
 
   const form = useSubmitForm({
     schema: endpoints.saveReview.input,
     defaultValues: myReview ?? { stars: 0, comment: '' },
-    // The guard is held here, since deleting also leaves without a question.
-    askBeforeLeaving: false,
     send: (values) => saveReview({ id, ...values }).unwrap(),
     onSaved: () => finish(t('account.reviewForm.published')),
   });
-  const withoutAsking = useLeaveGuard(form.formState.isDirty);
   const { field: stars, fieldState } = useController({ control: form.control, name: 'stars' });
 
   function finish(message: string) {
-    withoutAsking(navigation.goBack);
+    form.withoutAsking(navigation.goBack);
     toast.success(message);
   }
 
-  const remove = useAction(async () => {
-    const sure = await confirm({
-      title: t('account.reviewForm.askDelete'),
-      message: t('account.reviewForm.askDeleteHint'),
-      confirmTitle: t('common.delete'),
-      variant: 'danger',
-    });
-    if (!sure) return;
-    await deleteReview({ id }).unwrap();
-    finish(t('account.reviewForm.deleted'));
-  });
+  const remove = useAction(
+    async () => {
+      await deleteReview({ id }).unwrap();
+      finish(t('account.reviewForm.deleted'));
+    },
+    {
+      confirm: {
+        title: t('account.reviewForm.askDelete'),
+        message: t('account.reviewForm.askDeleteHint'),
+        confirmTitle: t('common.delete'),
+        variant: 'danger',
+      },
+    },
+  );
 
   return (
     <Screen
@@ -68,7 +55,7 @@ export function ReviewForm({ venue: { id, name, photos, myReview } }: { venue: V
       footer={
         <SubmitButton
           form={form}
-          disabled={deleting}
+          disabled={remove.busy}
           title={t(myReview ? 'common.save' : 'account.reviewForm.publish')}
         />
       }
@@ -111,7 +98,7 @@ export function ReviewForm({ venue: { id, name, photos, myReview } }: { venue: V
           variant="ghostDanger"
           icon="trash-outline"
           title={t('account.reviewForm.delete')}
-          loading={deleting}
+          loading={remove.busy}
           disabled={remove.offline || form.busy}
           onPress={remove.run}
         />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useBlockAuthorMutation } from '../../services/api/account';
 import { ReportSheet } from '../moderation/ReportSheet';
-import { IconButton, Panel, PanelRow, Sheet, useConfirm, useToast } from '../ui';
+import { IconButton, Panel, PanelRow, Sheet, useToast } from '../ui';
 import { shownName } from './shownName';
 
 type Step = 'menu' | 'report' | 'closed';
@@ -20,23 +20,25 @@ function Sheets({
 }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const confirm = useConfirm();
   const [blockAuthor] = useBlockAuthorMutation();
   const name = shownName(review);
   const close = () => onStep('closed');
 
-  const block = useAction(async () => {
-    const sure = await confirm({
-      title: t('account.blocks.ask', { name }),
-      message: t('account.blocks.askHint'),
-      confirmTitle: t('account.blocks.confirm'),
-      variant: 'danger',
-    });
-    if (!sure) return;
-    await blockAuthor({ reviewId: review.id }).unwrap();
-    close();
-    toast.success(t('account.blocks.done'));
-  });
+  const block = useAction(
+    async () => {
+      await blockAuthor({ reviewId: review.id }).unwrap();
+      close();
+      toast.success(t('account.blocks.done'));
+    },
+    {
+      confirm: {
+        title: t('account.blocks.ask', { name }),
+        message: t('account.blocks.askHint'),
+        confirmTitle: t('account.blocks.confirm'),
+        variant: 'danger',
+      },
+    },
+  );
 
   return (
     <>

@@ -5,7 +5,7 @@ import { createChannel } from './createChannel';
 import { SheetWindow } from './SheetWindow';
 import { Stack } from './Stack';
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   confirmTitle: string;

@@ -8,7 +8,7 @@ export { useCelebration } from './Celebration';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { CodeBoxes } from './CodeBoxes';
-export { useConfirm } from './Confirm';
+export { useConfirm, type Question } from './Confirm';
 export { DateStrip, type DateStripDay } from './DateStrip';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';

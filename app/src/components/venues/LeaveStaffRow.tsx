@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
 import { useManagedVenue, useVenueMode } from '../../hooks/useManagedVenue';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useLeaveStaffMutation } from '../../services/api/venues';
 import { PanelRow } from '../ui';
-import { useRemoval } from './useRemoval';
 
 export function LeaveStaffRow() {
   const { t } = useTranslation();
@@ -12,16 +12,19 @@ export function LeaveStaffRow() {
   const [, changePreferences] = usePreferences();
   const [leaveStaff] = useLeaveStaffMutation();
 
-  const leave = useRemoval(
-    {
-      title: t('venues.leave.question', { name }),
-      message: t('venues.leave.message'),
-      confirmTitle: t('venues.leave.action'),
-    },
+  const leave = useAction(
     async () => {
       await leaveStaff({ id }).unwrap();
       venueMode.leave();
       changePreferences({ managedVenueId: null });
+    },
+    {
+      confirm: {
+        title: t('venues.leave.question', { name }),
+        message: t('venues.leave.message'),
+        confirmTitle: t('venues.leave.action'),
+        variant: 'danger',
+      },
     },
   );
 

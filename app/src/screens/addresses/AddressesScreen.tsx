@@ -4,7 +4,7 @@ import { AddressRow } from '../../components/addresses/AddressRow';
 import { DeviceRow } from '../../components/addresses/DeviceRow';
 import { useActivateAddress } from '../../components/addresses/useActivateAddress';
 import { QueryView, usePullToRefresh } from '../../components/query';
-import { Button, EmptyState, Panel, Screen, useConfirm, useToast } from '../../components/ui';
+import { Button, EmptyState, Panel, Screen, useToast } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { useOrigin } from '../../hooks/useOrigin';
@@ -14,22 +14,21 @@ import { useDeleteAddressMutation, useListAddressesQuery } from '../../services/
 function useRemoveAddress() {
   const { t } = useTranslation();
   const toast = useToast();
-  const confirm = useConfirm();
   const [deleteAddress] = useDeleteAddressMutation();
-  return useAction(async (address: Address) => {
-    const title = t('addresses.list.deleteQuestion', { label: address.label });
-    if (
-      !(await confirm({
-        title,
+  return useAction(
+    async (address: Address) => {
+      await deleteAddress({ id: address.id }).unwrap();
+      toast.success(t('addresses.list.deleted'));
+    },
+    {
+      confirm: (address) => ({
+        title: t('addresses.list.deleteQuestion', { label: address.label }),
         message: addressLine(address),
         confirmTitle: t('common.delete'),
         variant: 'danger',
-      }))
-    )
-      return;
-    await deleteAddress({ id: address.id }).unwrap();
-    toast.success(t('addresses.list.deleted'));
-  });
+      }),
+    },
+  );
 }
 
 export function AddressesScreen({ navigation }: ScreenProps<'Addresses'>) {

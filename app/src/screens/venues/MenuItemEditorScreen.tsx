@@ -11,7 +11,7 @@ import { EditorScreen } from '../../components/venues/EditorScreen';
 import { FormPriceField } from '../../components/venues/FormPriceField';
 import { OwnMenu } from '../../components/venues/OwnerView';
 import { PhotoField } from '../../components/venues/PhotoField';
-import { useRemoval } from '../../components/venues/useRemoval';
+import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/types';
 import {
   useCreateMenuItemMutation,
@@ -54,17 +54,6 @@ function ItemForm({ sections, sectionId, item }: Props) {
   const [deleteItem] = useDeleteMenuItemMutation();
   const [uploading, setUploading] = useState(false);
 
-  const removal = useRemoval(
-    {
-      title: t('venues.menu.deleteQuestion', { name: item?.name }),
-      message: t('venues.menu.deleteItemHint'),
-      confirmTitle: t('common.delete'),
-    },
-    async () => {
-      if (item) await deleteItem({ id: item.id }).unwrap();
-      navigation.goBack();
-    },
-  );
   const form = useSubmitForm({
     schema,
     defaultValues: item ?? { sectionId, name: '', description: '', photo: null, soldOut: false },
@@ -74,8 +63,21 @@ function ItemForm({ sections, sectionId, item }: Props) {
         : createItem({ ...values, id: values.sectionId })
       ).unwrap(),
     onSaved: () => navigation.goBack(),
-    askBeforeLeaving: !removal.busy,
   });
+  const removal = useAction(
+    async () => {
+      if (item) await deleteItem({ id: item.id }).unwrap();
+      form.withoutAsking(navigation.goBack);
+    },
+    {
+      confirm: {
+        title: t('venues.menu.deleteQuestion', { name: item?.name }),
+        message: t('venues.menu.deleteItemHint'),
+        confirmTitle: t('common.delete'),
+        variant: 'danger',
+      },
+    },
+  );
   const { control } = form;
   const photo = useController({ control, name: 'photo' }).field;
   const section = useController({ control, name: 'sectionId' }).field;

@@ -6,7 +6,7 @@ import { Button, Chip } from '../../components/ui';
 import { ChipField } from '../../components/venues/ChipField';
 import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnMenu } from '../../components/venues/OwnerView';
-import { useRemoval } from '../../components/venues/useRemoval';
+import { useAction } from '../../hooks/useAction';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -39,17 +39,6 @@ function SectionForm({ sections, section }: { sections: MenuSection[]; section?:
   const [updateSection] = useUpdateMenuSectionMutation();
   const [deleteSection] = useDeleteMenuSectionMutation();
 
-  const removal = useRemoval(
-    {
-      title: t('venues.menu.deleteQuestion', { name: section?.name }),
-      message: t('venues.menu.deleteSectionHint', { count: section?.items.length ?? 0 }),
-      confirmTitle: t('common.delete'),
-    },
-    async () => {
-      if (section) await deleteSection({ id: section.id }).unwrap();
-      navigation.goBack();
-    },
-  );
   const form = useSubmitForm({
     schema: endpoints.createMenuSection.input,
     defaultValues: { name: section?.name ?? '' },
@@ -59,8 +48,21 @@ function SectionForm({ sections, section }: { sections: MenuSection[]; section?:
         : createSection({ id: venue.id, name })
       ).unwrap(),
     onSaved: () => navigation.goBack(),
-    askBeforeLeaving: !removal.busy,
   });
+  const removal = useAction(
+    async () => {
+      if (section) await deleteSection({ id: section.id }).unwrap();
+      form.withoutAsking(navigation.goBack);
+    },
+    {
+      confirm: {
+        title: t('venues.menu.deleteQuestion', { name: section?.name }),
+        message: t('venues.menu.deleteSectionHint', { count: section?.items.length ?? 0 }),
+        confirmTitle: t('common.delete'),
+        variant: 'danger',
+      },
+    },
+  );
   const suggestions = usualSections
     .map((usual) => t(`venues.menu.usual.${usual}`))
     .filter((suggestion) => !sections.some(({ name }) => name === suggestion));
