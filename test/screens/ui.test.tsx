@@ -81,6 +81,19 @@ describe('a sheet', () => {
     await see('All set');
   });
 
+  test('lets go of the one above it before it leaves', async () => {
+    const stacked = (open) => (
+      <Sheet open={open} onClose={jest.fn()} title="Below">
+        <Sheet open onClose={jest.fn()} title="Above" />
+      </Sheet>
+    );
+    await show(stacked(true));
+    await waitFor(() => expect(modals().length).toBe(2));
+    screen.rerender(<UiProvider appearance="light">{stacked(false)}</UiProvider>);
+    expect(modals().length).toBe(1);
+    await waitFor(() => expect(modals().length).toBe(0));
+  });
+
   test('steps aside while another screen is in front', async () => {
     const Stack = createNativeStackNavigator();
     const navigation = createNavigationContainerRef();

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -31,10 +31,15 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
+  /** For content that is itself dragged up and down, such as a time wheel. */
+  dragsByHandleOnly?: boolean;
   children?: ReactNode;
 }
 
 type Props = SheetProps & { overlay?: ReactNode };
+
+/** iOS freezes if two stacked modals go together, so the upper one goes without sliding out. */
+const SheetBelowStays = createContext(true);
 
 export function SheetWindow(props: Props) {
   const mounted = useSheetPresence(props.open);
@@ -43,11 +48,23 @@ export function SheetWindow(props: Props) {
   useEffect(() => {
     if (props.open) lastOpen.current = props;
   });
-  if (!mounted) return null;
-  return <MountedSheet {...(props.open ? props : lastOpen.current)} open={props.open} />;
+  if (!mounted || !use(SheetBelowStays)) return null;
+  return (
+    <SheetBelowStays value={props.open}>
+      <MountedSheet {...(props.open ? props : lastOpen.current)} open={props.open} />
+    </SheetBelowStays>
+  );
 }
 
-function MountedSheet({ open, onClose, title, subtitle, overlay, children }: Props) {
+function MountedSheet({
+  open,
+  onClose,
+  title,
+  subtitle,
+  dragsByHandleOnly,
+  overlay,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -105,6 +122,7 @@ function MountedSheet({ open, onClose, title, subtitle, overlay, children }: Pro
               detached
               enableOverDrag={false}
               enablePanDownToClose
+              enableContentPanningGesture={!dragsByHandleOnly}
               topInset={insets.top + space.xl}
               animatedIndex={position}
               animationConfigs={SLIDE}

@@ -13,7 +13,7 @@ export function PickerSheet({ title, value, minDate, maxDate, onPick, onClose, c
   const [draft, setDraft] = useState(value);
   const inRange = draft !== '' && draft >= (minDate ?? draft) && draft <= (maxDate ?? draft);
   return (
-    <Sheet open title={title} onClose={onClose}>
+    <Sheet open dragsByHandleOnly title={title} onClose={onClose}>
       {children(draft, setDraft)}
       <Button
         size="lg"
