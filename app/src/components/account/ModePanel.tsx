@@ -26,7 +26,7 @@ export function ModePanel() {
           icon="storefront"
           tone="success"
           title={name}
-          subtitle={t(`account.mode.${role}`)}
+          subtitle={t(`account.mode.${role}`, { defaultValue: '' })}
           onPress={() => enter(id)}
         />
       ))}

@@ -42,7 +42,7 @@ export function PositionPanel(props: Props) {
   const locate = useLocate(onMark, { precise: true });
   const verdict = verdictOf(props);
   const advice = t(`addresses.position.advice.${kind}`);
-  const knownTo = t(`addresses.precision.${precision}`);
+  const knownTo = t(`addresses.precision.${precision}`, { defaultValue: '' });
   const messages = {
     blank: t('addresses.position.comesFromAddress'),
     searching: t('addresses.position.comesFromAddress'),

@@ -5,11 +5,11 @@ import { crowdLooks } from './looks';
 
 export type CrowdReport = Pick<VenueSummary, 'crowd' | 'crowdUpdatedAt'>;
 
-/** How to show a crowd level. It ages on screen, and has no `level` once it is too old to trust. */
+/** How to show a crowd level. It ages on screen, and has no `level` once it is too old to trust, or if it is unknown here. */
 export function useCrowd({ crowd, crowdUpdatedAt }: CrowdReport) {
   const { t } = useTranslation();
   const minutes = crowdAgeMinutes(crowdUpdatedAt, useNow());
-  return minutes === undefined
+  return minutes === undefined || !(crowd in crowdLooks)
     ? ({
         icon: 'time-outline',
         tone: 'neutral',

@@ -4,7 +4,9 @@ import { i18n } from '../../i18n';
 import { formatDistance } from '../../utils/format';
 
 export const kindAndDistrict = ({ category, district }: VenueSummary) =>
-  [i18n.t(`discover.categories.${category}`), district].filter(Boolean).join(' · ');
+  [i18n.t(`discover.categories.${category}`, { defaultValue: '' }), district]
+    .filter(Boolean)
+    .join(' · ');
 
 export const distanceText = (origin: Origin | null, to: Position) =>
   origin ? formatDistance(distanceKm(origin, to), origin.approximate) : undefined;

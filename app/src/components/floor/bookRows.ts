@@ -1,4 +1,10 @@
-import { holdsPlace, HOUR_MS, type Booking, type DayBook } from '@partiu/contract';
+import {
+  holdsPlace,
+  HOUR_MS,
+  reservationStatus,
+  type Booking,
+  type DayBook,
+} from '@partiu/contract';
 import { searchableName } from '../../utils/nameSearch';
 
 export interface Moment {
@@ -8,10 +14,14 @@ export interface Moment {
 
 export type BookSlot = DayBook['slots'][number];
 
+/** A status from a newer server stays in the book, so that no guest is missed at the door. */
+const isGone = ({ status }: Booking) =>
+  reservationStatus.options.includes(status) && !holdsPlace(status);
+
 export const bookFilters = {
-  all: ({ status }: Booking) => holdsPlace(status),
-  expected: ({ status, attendance }: Booking) => holdsPlace(status) && !attendance,
-  gone: ({ status }: Booking) => !holdsPlace(status),
+  all: (booking: Booking) => !isGone(booking),
+  expected: (booking: Booking) => !isGone(booking) && !booking.attendance,
+  gone: isGone,
 };
 export type BookFilter = keyof typeof bookFilters;
 

@@ -13,6 +13,7 @@ const kindLooks: Record<Notification['kind'], Look> = {
   reward: { icon: 'gift', tone: 'points' },
 };
 
+const anyNews: Look = { icon: 'notifications', tone: 'brand' };
 const calledOff: Look = { icon: 'close-circle', tone: 'danger' };
 const topicLooks: Record<string, Look> = {
   approved: { icon: 'checkmark-circle', tone: 'success' },
@@ -46,7 +47,7 @@ export function NotificationRow({
       style={!isNew && styles.read}
     >
       <Row gap="sm" align="flex-start">
-        <IconTile {...(topicLooks[topic] ?? kindLooks[kind])} />
+        <IconTile {...(topicLooks[topic] ?? kindLooks[kind] ?? anyNews)} />
         <Stack flex gap="xxs">
           <Text variant="bodyStrong">{title}</Text>
           <Text tone="secondary">{body}</Text>

@@ -30,7 +30,7 @@ export function VenueSwitcher() {
               key={id}
               leading={<Avatar name={name} size={36} />}
               title={name}
-              subtitle={t(`venues.roles.${role}`)}
+              subtitle={t(`venues.roles.${role}`, { defaultValue: '' })}
               selected={id === current.id}
               onPress={closeAnd(() => switchTo(id))}
             />

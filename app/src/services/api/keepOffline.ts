@@ -35,8 +35,9 @@ export interface Lifecycle {
 function parseKept(endpoint: Endpoint, json: string | undefined) {
   try {
     const answer: unknown = JSON.parse(json ?? '');
-    endpoint.output?.parse(answer);
-    return answer;
+    const issues = endpoint.output?.safeParse(answer).error?.issues ?? [];
+    // A newer server's enum value is no damage: the screens cope with it.
+    return issues.every(({ code }) => code === 'invalid_value') ? answer : undefined;
   } catch {
     return undefined;
   }

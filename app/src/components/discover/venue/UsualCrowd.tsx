@@ -22,7 +22,7 @@ export function UsualCrowd({ hours, localNow }: Props) {
   const { t } = useTranslation();
   const [steps, setSteps] = useState(0);
   const today = weekdayOf(serviceDayOf(localNow));
-  const days = [...new Set(hours.map(({ weekday }) => weekday))];
+  const days = weekdays.filter((day) => hours.some(({ weekday }) => weekday === day));
   const upcoming = Math.max(
     0,
     days.findIndex((day) => weekdays.indexOf(day) >= weekdays.indexOf(today)),
