@@ -1,6 +1,6 @@
 import { limits, minutesIntoServiceDay, serviceDayOf } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { DayPicker } from '../reservations/DayPicker';
+import { DayPicker } from '../form';
 import { Chip, ChipRow, Row, Stack, Stepper, Text } from '../ui';
 import { clockOf, firstMinute, LAST_MINUTE, notInThePast, TIME_STEP, type Table } from './filters';
 

@@ -2,8 +2,7 @@ import { contactInput, type EventDetail } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJoinListMutation } from '../../services/api/events';
-import { SubmitButton, useSubmitForm } from '../form';
-import { ContactFields } from '../reservations/ContactFields';
+import { ContactFields, SubmitButton, useSubmitForm } from '../form';
 import { Panel, PanelRow, Sheet, useToast } from '../ui';
 
 interface Props {

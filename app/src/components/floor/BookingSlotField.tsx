@@ -1,8 +1,7 @@
 import type { DayBook } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
-import { Chip, Notice } from '../ui';
-import { ChipField } from '../venues/ChipField';
+import { Chip, ChipField, Notice } from '../ui';
 import { isInPlay } from './bookRows';
 
 interface Props {

@@ -1,5 +1,10 @@
+export { AddPhotoTile } from './AddPhotoTile';
+export { ContactFields } from './ContactFields';
 export { DateTimeField } from './DateTimeField';
+export { DayPicker } from './DayPicker';
+export { FormPriceField } from './FormPriceField';
 export { FormTextField } from './FormTextField';
+export { PhotoField } from './PhotoField';
 export { ReasonSheet } from './ReasonSheet';
 export { SubmitButton } from './SubmitButton';
 export { useSubmitForm } from './useSubmitForm';

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateReportMutation } from '../../services/api/account';
 import { FormTextField, SubmitButton, useSubmitForm } from '../form';
-import { Chip, ChipRow, FieldNote, Sheet, Stack, Text, useToast } from '../ui';
+import { Chip, ChipField, Sheet, useToast } from '../ui';
 
 const schema = endpoints.createReport.input.pick({ reason: true, details: true });
 
@@ -38,22 +38,19 @@ export function ReportSheet({ open, onClose, target, targetId }: Props) {
       title={t(`account.report.${target}`)}
       subtitle={t('account.report.hint')}
     >
-      <Stack gap="xxs">
-        <Text aria-hidden variant="captionStrong" tone="secondary">
-          {t('account.report.reason')}
-        </Text>
-        <ChipRow wrap label={t('account.report.reason')}>
-          {reportReasons.map((reason) => (
-            <Chip
-              key={reason}
-              title={t(`account.report.reasons.${reason}`)}
-              selected={field.value === reason}
-              onPress={() => field.onChange(reason)}
-            />
-          ))}
-        </ChipRow>
-        <FieldNote error={fieldState.error && t('account.report.noReason')} />
-      </Stack>
+      <ChipField
+        label={t('account.report.reason')}
+        error={fieldState.error && t('account.report.noReason')}
+      >
+        {reportReasons.map((reason) => (
+          <Chip
+            key={reason}
+            title={t(`account.report.reasons.${reason}`)}
+            selected={field.value === reason}
+            onPress={() => field.onChange(reason)}
+          />
+        ))}
+      </ChipField>
       <FormTextField
         multiline
         control={form.control}

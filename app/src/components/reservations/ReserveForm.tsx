@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openTab } from '../../navigation/actions';
 import { useCreateReservationMutation } from '../../services/api/reservations';
 import { formatDay } from '../../utils/format';
-import { FormTextField, SubmitButton, useSubmitForm } from '../form';
+import { ContactFields, DayPicker, FormTextField, SubmitButton, useSubmitForm } from '../form';
 import { QueryView } from '../query';
 import {
   Panel,
@@ -17,8 +17,6 @@ import {
   useCelebration,
 } from '../ui';
 import { AfterMidnightNote } from './AfterMidnightNote';
-import { ContactFields } from './ContactFields';
-import { DayPicker } from './DayPicker';
 import { SlotPicker } from './SlotPicker';
 import type { TableChoice } from './useTableChoice';
 

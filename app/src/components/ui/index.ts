@@ -6,6 +6,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { useCelebration } from './Celebration';
 export { Chip } from './Chip';
+export { ChipField } from './ChipField';
 export { ChipRow } from './ChipRow';
 export { CodeBoxes } from './CodeBoxes';
 export { useConfirm, type Question } from './Confirm';

@@ -1,8 +1,7 @@
 import { categories, type Category } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { categoryIcons } from '../discover/looks';
-import { Chip } from '../ui';
-import { ChipField } from './ChipField';
+import { Chip, ChipField } from '../ui';
 
 interface Props {
   value: Category | undefined;

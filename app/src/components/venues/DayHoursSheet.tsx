@@ -2,8 +2,17 @@ import { isAfterMidnight, limits, weekdays, type Hours, type Weekday } from '@pa
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../form';
-import { Button, Chip, FieldNote, IconButton, Row, Sheet, Stack, SwitchRow } from '../ui';
-import { ChipField } from './ChipField';
+import {
+  Button,
+  Chip,
+  ChipField,
+  FieldNote,
+  IconButton,
+  Row,
+  Sheet,
+  Stack,
+  SwitchRow,
+} from '../ui';
 
 type Span = NonNullable<Hours[Weekday]>[number];
 

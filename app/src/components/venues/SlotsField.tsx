@@ -2,8 +2,7 @@ import { compareSlots } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../form';
-import { Chip, FieldNote, Panel, Row, Stack } from '../ui';
-import { ChipField } from './ChipField';
+import { Chip, ChipField, FieldNote, Panel, Row, Stack } from '../ui';
 import { rangeOf, slotIntervals, slotsIn, type SlotRange } from './slotRange';
 
 interface Props {

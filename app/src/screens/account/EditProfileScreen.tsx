@@ -1,9 +1,8 @@
 import { endpoints, type User } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
+import { ContactFields, FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
 import { QueryView } from '../../components/query';
-import { ContactFields } from '../../components/reservations/ContactFields';
 import { Panel, Screen, useToast } from '../../components/ui';
 import { useGetMeQuery, useUpdateMeMutation } from '../../services/api/session';
 

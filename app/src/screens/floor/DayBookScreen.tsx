@@ -1,7 +1,7 @@
 import { isBookableDate } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { BookList } from '../../components/floor/BookList';
-import { DayPicker } from '../../components/reservations/DayPicker';
+import { DayPicker } from '../../components/form';
 import { IconButton, Screen } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useRefreshInView } from '../../hooks/useRefreshInView';

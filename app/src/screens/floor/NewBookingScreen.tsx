@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BookingSlotField } from '../../components/floor/BookingSlotField';
-import { FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
+import { DayPicker, FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
 import { QueryView } from '../../components/query';
-import { DayPicker } from '../../components/reservations/DayPicker';
 import {
   Panel,
   PanelRow,

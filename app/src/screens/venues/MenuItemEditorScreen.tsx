@@ -3,14 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, useSubmitForm } from '../../components/form';
+import { FormPriceField, FormTextField, PhotoField, useSubmitForm } from '../../components/form';
 import { NotFoundState } from '../../components/shell/NotFoundState';
-import { Button, Chip, Panel, Screen, SwitchRow } from '../../components/ui';
-import { ChipField } from '../../components/venues/ChipField';
+import { Button, Chip, ChipField, Panel, Screen, SwitchRow } from '../../components/ui';
 import { EditorScreen } from '../../components/venues/EditorScreen';
-import { FormPriceField } from '../../components/venues/FormPriceField';
 import { OwnMenu } from '../../components/venues/OwnerView';
-import { PhotoField } from '../../components/venues/PhotoField';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/types';
 import {

@@ -1,8 +1,8 @@
 import { endpoints, limits, type Venue } from '@partiu/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AddPhotoTile } from '../../components/form';
 import { EmptyState, FieldNote } from '../../components/ui';
-import { AddPhotoTile } from '../../components/venues/AddPhotoTile';
 import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnVenue } from '../../components/venues/OwnerView';
 import { PhotoGrid } from '../../components/venues/PhotoGrid';

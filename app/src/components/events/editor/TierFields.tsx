@@ -2,9 +2,8 @@ import { limits } from '@partiu/contract';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FormTextField } from '../../form';
+import { FormPriceField, FormTextField } from '../../form';
 import { Button, IconButton, Panel, Row } from '../../ui';
-import { FormPriceField } from '../../venues/FormPriceField';
 import type { EventForm } from './useEventForm';
 
 export function TierFields({ form: { control } }: { form: EventForm }) {

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { ChipRow, FieldNote, Stack, Text } from '../ui';
+import { ChipRow } from './ChipRow';
+import { FieldNote } from './FieldNote';
+import { Stack } from './Stack';
+import { Text } from './Text';
 
 interface Props {
   label: string;

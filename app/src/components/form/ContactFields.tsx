@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
-import { FormTextField } from '../form';
+import { FormTextField } from './FormTextField';
 
 interface Contact {
   fullName?: string | null;
