@@ -5,6 +5,8 @@ import { limits } from '../limits';
 
 const review = z.object({
   id: z.string(),
+  /** Given to its author alone, so that a venue cannot match a review to a booking. */
+  userId: z.string().nullable(),
   venueId: z.string(),
   /** A first name and an initial. */
   authorName: z.string(),

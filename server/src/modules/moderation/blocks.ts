@@ -3,11 +3,11 @@ import { mapPage, pageByTime } from '../../db/paging';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 import { authorName } from '../reviews/authorName';
-import { readReview } from '../reviews/readReviews';
+import { shownReview } from '../reviews/readReviews';
 
 export const blockAuthor: Handler<Endpoints['blockAuthor']> = async (ctx, { reviewId }) => {
-  const review = await readReview(ctx, reviewId);
-  if (review.mine) refuse('INVALID_INPUT', 'reviewId: that review is your own');
+  const review = await shownReview(ctx, reviewId).executeTakeFirstOrThrow();
+  if (review.userId === ctx.user.id) refuse('INVALID_INPUT', 'reviewId: that review is your own');
   const block = await ctx.db
     .insertInto('blocks')
     .values({ userId: ctx.user.id, authorId: review.userId, createdAt: ctx.now })
@@ -16,7 +16,7 @@ export const blockAuthor: Handler<Endpoints['blockAuthor']> = async (ctx, { revi
     )
     .returning(['id', 'createdAt'])
     .executeTakeFirstOrThrow();
-  return { ...block, authorName: review.authorName };
+  return { ...block, authorName: authorName(review.displayName) };
 };
 
 export const listBlocks: Handler<Endpoints['listBlocks']> = async ({ db, user }, paging) => {

@@ -1,9 +1,14 @@
 import type { Endpoints } from '@partiu/contract';
 import { sql } from 'kysely';
+import type { PublicContext } from '../../context';
 import type { Handler } from '../../module';
 import { photoUrl } from '../photos/photoUrl';
+import { isVisible } from '../venues/access';
 
 const venueName = sql`(select name from venues where venues.id = venue_id)`.as('venueName');
+/** Unlike a visit or a table, a favourite gives no right to see a venue that was taken down. */
+const visibleVenueName = (ctx: PublicContext) =>
+  sql`(select name from venues where venues.id = venue_id and ${isVisible(ctx)})`.as('venueName');
 const eventName = sql`(select name from events where events.id = event_id)`.as('eventName');
 const challengeTitle = sql`(select title from challenges where challenges.id = challenge_id)`.as(
   'title',
@@ -44,7 +49,7 @@ export const exportMe: Handler<Endpoints['exportMe']> = async (ctx) => {
     ledgerEntries: db.selectFrom('ledgerEntries').selectAll().select(venueName).where(isMine),
     redemptions: db.selectFrom('redemptions').selectAll().select(venueName).where(isMine),
     reviews: db.selectFrom('reviews').selectAll().select(venueName).where(isMine),
-    favourites: db.selectFrom('favourites').selectAll().select(venueName).where(isMine),
+    favourites: db.selectFrom('favourites').selectAll().select(visibleVenueName(ctx)).where(isMine),
     notifications: db.selectFrom('notifications').selectAll().where(isMine),
     reports: db.selectFrom('reports').selectAll().where(isMine),
     blocks: db.selectFrom('blocks').select(['id', 'createdAt']).where(isMine),

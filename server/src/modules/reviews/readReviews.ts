@@ -4,7 +4,7 @@ import type { PublicContext } from '../../context';
 import type { Row } from '../../db/database';
 import { mapPage, pageByTime } from '../../db/paging';
 import type { Handler } from '../../module';
-import { visibleVenue } from '../venues/access';
+import { isVisible, visibleVenue } from '../venues/access';
 import { authorName } from './authorName';
 
 const reviewsWithAuthors = ({ db }: PublicContext) =>
@@ -16,6 +16,7 @@ const reviewsWithAuthors = ({ db }: PublicContext) =>
 
 const present = ({ user }: PublicContext, review: Row<'reviews'> & { displayName: string }) => ({
   ...review,
+  userId: review.userId === user?.id ? review.userId : null,
   authorName: authorName(review.displayName),
   mine: review.userId === user?.id,
 });
@@ -25,6 +26,14 @@ export const readReview = async (ctx: PublicContext, id: string) =>
     ctx,
     await reviewsWithAuthors(ctx).where('reviews.id', '=', id).executeTakeFirstOrThrow(),
   );
+
+/** A review that the caller could find in a list, with its author. */
+export const shownReview = (ctx: PublicContext, id: string) =>
+  reviewsWithAuthors(ctx)
+    .innerJoin('venues', 'venues.id', 'reviews.venueId')
+    .where('reviews.id', '=', id)
+    .where('hidden', '=', false)
+    .where(isVisible(ctx));
 
 export const listReviews: Handler<Endpoints['listReviews']> = async (ctx, { id, ...paging }) => {
   const withStars = [1, 2, 3, 4, 5].map(
