@@ -90,6 +90,7 @@ export const addressEndpoints = defineEndpoints({
     path: '/addresses',
     access: 'signedIn',
     summary: 'List my addresses',
+    input: field.paging,
     output: field.pageOf(address),
   },
   createAddress: {

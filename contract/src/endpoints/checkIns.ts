@@ -61,6 +61,7 @@ export const checkInEndpoints = defineEndpoints({
     input: z.object({ payload: z.string().max(5000) }),
     output: z.object({
       id: z.string(),
+      userId: z.string(),
       venueId: z.string(),
       venueName: z.string(),
       eventId: z.string().nullable(),
@@ -89,6 +90,7 @@ export const checkInEndpoints = defineEndpoints({
     path: '/venues/:id/challenges',
     access: 'anyone',
     summary: "List a venue's open challenges",
+    input: field.paging,
     output: field.pageOf(challenge),
   },
   createChallenge: {
@@ -102,7 +104,7 @@ export const checkInEndpoints = defineEndpoints({
       kind: z.enum(challengeKinds),
       target: field.count(1, limits.challengeTarget),
       rewardPoints: field.count(1, limits.challengePoints),
-      endsAt: field.instant.nullish(),
+      endsAt: field.givenInstant.nullish(),
       /** Instead of `endsAt`: the last service day on which it counts. */
       lastDate: field.date.nullish(),
     }),

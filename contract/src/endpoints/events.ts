@@ -17,9 +17,11 @@ const eventSummary = z.object({
   /** The event's service day, and the venue's present one. */
   date: z.string(),
   today: z.string(),
+  lineup: z.array(z.string()),
   priceTiers: z.array(z.object({ label: z.string(), priceCents: z.number() })),
   capacity: z.number().nullable(),
   confirmedCount: z.number(),
+  address: z.string(),
   lat: z.number(),
   lng: z.number(),
   cancelled: z.boolean(),
@@ -30,8 +32,6 @@ export type EventSummary = z.input<typeof eventSummary>;
 
 const eventDetail = eventSummary.extend({
   description: z.string(),
-  lineup: z.array(z.string()),
-  address: z.string(),
   /** False while it follows the venue's address. */
   hasOwnAddress: z.boolean(),
   cancelReason: z.string().nullable(),
@@ -45,7 +45,7 @@ const eventInput = z.object({
   description: field.text(limits.description).optional(),
   poster: field.photoUrl.nullish(),
   /** One of these two says when. */
-  startsAt: field.instant.optional(),
+  startsAt: field.givenInstant.optional(),
   localStartsAt: field.localDateTime.optional(),
   lineup: z.array(field.line()).max(limits.lineup),
   priceTiers: z

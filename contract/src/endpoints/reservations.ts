@@ -73,6 +73,9 @@ export const tableInput = z.object({
   partySize: field.count(1, limits.partySize),
 });
 
+/** Any party above the venue's own limit is PARTY_TOO_LARGE, however far above. */
+const guestTableInput = tableInput.extend({ partySize: z.int32().min(1), venueId: field.id });
+
 const waitlistEntry = z.object({
   id: z.string(),
   venueId: z.string(),
@@ -110,8 +113,7 @@ export const reservationEndpoints = defineEndpoints({
     access: 'signedIn',
     creates: true,
     summary: 'Ask for a table',
-    input: tableInput.extend({
-      venueId: field.id,
+    input: guestTableInput.extend({
       note: field.text(limits.note).optional(),
       ...contactInput.shape,
     }),
@@ -151,7 +153,7 @@ export const reservationEndpoints = defineEndpoints({
     access: 'signedIn',
     creates: true,
     summary: 'Be told once when a full slot or a full list has a place',
-    input: tableInput.extend({ venueId: field.id, eventId: field.id }).partial(),
+    input: guestTableInput.extend({ eventId: field.id }).partial(),
     output: waitlistEntry,
     errors: [
       ...bookingErrors,
@@ -166,6 +168,7 @@ export const reservationEndpoints = defineEndpoints({
     path: '/waitlist',
     access: 'signedIn',
     summary: 'List what I am waiting for',
+    input: field.paging,
     output: field.pageOf(waitlistEntry),
   },
   leaveWaitlist: {

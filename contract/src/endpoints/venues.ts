@@ -158,6 +158,7 @@ export const venueEndpoints = defineEndpoints({
     path: '/venues/:id/staff',
     access: 'owner',
     summary: "List a venue's hosts",
+    input: field.paging,
     output: field.pageOf(staffMember),
   },
   inviteStaff: {

@@ -30,6 +30,12 @@ export function toPage<T>(rows: T[], limit: number, keyOf: (row: T) => unknown) 
 
 export const wholeList = <T>(items: T[]) => ({ items, nextCursor: null });
 
+/** One page of a list that a limit keeps short enough to read whole. */
+export function pageOfList<T>(items: T[], { cursor, limit }: Paging) {
+  const start = readCursor(cursor, z.int().nonnegative()) ?? 0;
+  return toPage(items.slice(start), limit, () => start + limit);
+}
+
 export const mapPage = <T, U>(
   page: { items: T[]; nextCursor: string | null },
   present: (item: T) => U,

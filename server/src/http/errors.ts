@@ -1,4 +1,6 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { NoResultError } from 'kysely';
 import { Refusal } from '../refusal';
 
@@ -37,4 +39,22 @@ export function sendError(
     request.log.error({ err: error }, 'request failed');
   if (status === 503) reply.header('retry-after', 2);
   reply.code(status).send(body);
+}
+
+/** A request that Node could not read as HTTP has no reply to send through, but is refused in the same shape. */
+export function refuseUnreadable({ code }: ConnectionError, socket: Socket): void {
+  if (socket.writable && code?.startsWith('HPE_')) {
+    const { status, body } = new Refusal(
+      code === 'HPE_HEADER_OVERFLOW' ? 'TOO_LARGE' : 'INVALID_INPUT',
+    );
+    const json = JSON.stringify(body);
+    const head = [
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+      'Connection: close',
+      'Content-Type: application/json',
+      `Content-Length: ${Buffer.byteLength(json)}`,
+    ];
+    socket.write(`${head.join('\r\n')}\r\n\r\n${json}`);
+  }
+  socket.destroy();
 }

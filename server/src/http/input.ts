@@ -22,15 +22,24 @@ function fromQueryText(text: unknown, type: unknown): unknown {
 }
 const queryFlag = z.stringbool();
 
-/** Brings a request to the form that the endpoint's schema describes: a typed query, or a body. */
-export function inputPreparer({ method, input }: Endpoint): (request: FastifyRequest) => void {
-  if (method !== 'GET') {
-    return (request) => {
-      request.body ??= {};
-      if (isNestedPast(limits.bodyDepth, request.body))
-        refuse('TOO_LARGE', 'The body is nested too deeply.');
-    };
-  }
+type Preparer = (request: FastifyRequest) => void;
+
+function bodyPreparer({ method, input, upload }: Endpoint): Preparer {
+  // Many clients write null for what they leave out. In an edit, though, null means "clear it".
+  const isEdit = method === 'PATCH' && input?.safeParse({}).success;
+  const neverNull = Object.entries(isEdit ? {} : (input?.shape ?? {}))
+    .filter(([, schema]) => !z.safeParse(schema, null).success)
+    .map(([name]) => name);
+
+  return (request) => {
+    if (request.isMultipart() && !upload) refuse('INVALID_INPUT', 'Send the body as JSON.');
+    const body = (request.body ??= {}) as Record<string, unknown>;
+    if (isNestedPast(limits.bodyDepth, body)) refuse('TOO_LARGE', 'The body is nested too deeply.');
+    for (const name of neverNull) if (body[name] === null) delete body[name];
+  };
+}
+
+function queryPreparer({ input }: Endpoint): Preparer {
   const properties = Object.entries(
     (input && z.toJSONSchema(input, { io: 'input' }).properties) ?? {},
   );
@@ -42,9 +51,16 @@ export function inputPreparer({ method, input }: Endpoint): (request: FastifyReq
   };
 }
 
+/** Brings a request to the form that the endpoint's schema describes: a typed query, or a body. */
+export const inputPreparer = (endpoint: Endpoint) =>
+  endpoint.method === 'GET' ? queryPreparer(endpoint) : bodyPreparer(endpoint);
+
 /** Uploads wait their turn on disk, not in memory. Gives a path that lasts until the answer is sent. */
 export async function saveUpload(request: FastifyRequest): Promise<string> {
   const noFile = () => refuse('INVALID_INPUT', 'Send the picture as the multipart field "file".');
+  if (!request.isMultipart()) noFile();
+  const announcedBytes = Number(request.headers['content-length']);
+  if (announcedBytes > limits.photoBytes + limits.bodyBytes) refuse('TOO_LARGE');
   try {
     const { files } = await request.saveRequestFiles();
     return files[0]?.filepath ?? noFile();

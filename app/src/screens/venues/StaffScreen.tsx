@@ -1,4 +1,4 @@
-import type { StaffMember } from '@partiu/contract';
+import { limits, type StaffMember } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { usePullToRefresh } from '../../components/query';
 import { Avatar, IconButton, Notice, Panel, PanelRow, Screen } from '../../components/ui';
@@ -10,7 +10,7 @@ import { useListStaffQuery, useRemoveStaffMutation } from '../../services/api/ve
 
 export function StaffScreen() {
   const { t } = useTranslation();
-  const query = useListStaffQuery({ id: useManagedVenue().id });
+  const query = useListStaffQuery({ id: useManagedVenue().id, limit: limits.staffPerVenue });
   const pullToRefresh = usePullToRefresh(query);
   const title = t('venues.staff.title');
 

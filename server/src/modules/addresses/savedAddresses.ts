@@ -1,7 +1,7 @@
 import { type Endpoints, limits } from '@partiu/contract';
 import type { UserContext } from '../../context';
 import type { Db, Row } from '../../db/database';
-import { wholeList } from '../../db/paging';
+import { pageOfList } from '../../db/paging';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 import { activateAddress } from '../accounts/profile';
@@ -38,8 +38,8 @@ const swapActive = ({ db, user }: UserContext, from: string | null, to: string |
     .where('activeAddressId', 'is not distinct from', from)
     .execute();
 
-export const listAddresses: Handler<Endpoints['listAddresses']> = async (ctx) =>
-  wholeList(await ownAddresses(ctx).orderBy('id').execute());
+export const listAddresses: Handler<Endpoints['listAddresses']> = async (ctx, paging) =>
+  pageOfList(await ownAddresses(ctx).orderBy('id').execute(), paging);
 
 export const createAddress: Handler<Endpoints['createAddress']> = async (
   ctx,

@@ -2,7 +2,7 @@ import { DAY_MS, field, NEARBY_KM, type Endpoints, type Position } from '@partiu
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { UserContext } from '../../context';
-import { readCursor, toPage, wholeList } from '../../db/paging';
+import { pageOfList, readCursor, toPage } from '../../db/paging';
 import type { Handler } from '../../module';
 import { visitedVenueIds } from '../checkIns/visitedVenues';
 import { nearest } from '../discover/nearest';
@@ -69,12 +69,12 @@ export const listChallenges: Handler<Endpoints['listChallenges']> = async (
 
 export const listVenueChallenges: Handler<Endpoints['listVenueChallenges']> = async (
   ctx,
-  { id },
+  { id, ...paging },
 ) => {
   await visibleVenue(ctx, id).select('id').executeTakeFirstOrThrow();
   const rows = await openChallenges(ctx)
     .where('challenges.venueId', '=', id)
     .orderBy('challenges.id')
     .execute();
-  return wholeList(await withProgress(ctx, rows));
+  return pageOfList(await withProgress(ctx, rows), paging);
 };

@@ -58,5 +58,5 @@ export const checkIn: Handler<Endpoints['checkIn']> = async (ctx, { payload }) =
     { userId, points: visit.pointsAwarded, cause: 'check_in', refId: visit.id, venueId },
     ...payments,
   ]);
-  return { ...visit, venueName, arrived, challenges, points: balances.get(userId) ?? 0 };
+  return { ...visit, userId, venueName, arrived, challenges, points: balances.get(userId) ?? 0 };
 };

@@ -1,7 +1,7 @@
 import { limits, type Endpoints } from '@partiu/contract';
 import type { StaffContext } from '../../context';
 import type { Row } from '../../db/database';
-import { wholeList } from '../../db/paging';
+import { pageOfList } from '../../db/paging';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 import { invitationMail } from './invitationMail';
@@ -21,8 +21,8 @@ const hostsOf = ({ db, venueId }: StaffContext) =>
 const callerEmail = ({ db, user }: StaffContext) =>
   db.selectFrom('users').select('authSubject').where('id', '=', user.id);
 
-export const listStaff: Handler<Endpoints['listStaff']> = async (ctx) =>
-  wholeList((await hostsOf(ctx)).map(present));
+export const listStaff: Handler<Endpoints['listStaff']> = async (ctx, paging) =>
+  pageOfList((await hostsOf(ctx)).map(present), paging);
 
 export const inviteStaff: Handler<Endpoints['inviteStaff']> = async (ctx, { email, name }) => {
   const owner = await callerEmail(ctx).executeTakeFirstOrThrow();

@@ -1,7 +1,7 @@
 import { BOOKING_NOTICE_MS, type Endpoints } from '@partiu/contract';
 import { sql } from 'kysely';
 import type { UserContext } from '../../context';
-import { wholeList } from '../../db/paging';
+import { pageOfList } from '../../db/paging';
 import type { Handler, Sweep } from '../../module';
 
 const lastCall = (now: Date) => new Date(now.getTime() + BOOKING_NOTICE_MS);
@@ -23,10 +23,11 @@ export const myWaits = ({ db, now, user }: UserContext) =>
     .where('userId', '=', user.id)
     .where((eb) => eb.or([eb('entry.startsAt', '>=', lastCall(now)), listIsOpen(now)]))
     .orderBy(({ fn }) => fn.coalesce('events.startsAt', 'entry.startsAt'))
+    .orderBy('entry.id')
     .execute();
 
-export const listWaitlist: Handler<Endpoints['listWaitlist']> = async (ctx) =>
-  wholeList(await myWaits(ctx));
+export const listWaitlist: Handler<Endpoints['listWaitlist']> = async (ctx, paging) =>
+  pageOfList(await myWaits(ctx), paging);
 
 export const leaveWaitlist: Handler<Endpoints['leaveWaitlist']> = async ({ db, user }, { id }) => {
   await db
