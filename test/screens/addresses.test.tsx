@@ -80,7 +80,7 @@ test('"I\'m here now" says why it cannot mark the spot', async () => {
   await see('Position marked');
 });
 
-test('the last position serves after a restart with no signal', async () => {
+test('the last position serves after a restart with no signal, and no dialog opens unasked', async () => {
   const venue = await aVenue(await aPerson(server));
   phoneIs(PAULISTA);
   const phone = await openApp(server, { as: await aPerson(server) });
@@ -89,6 +89,9 @@ test('the last position serves after a restart with no signal', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('No signal'));
   await phone.relaunch();
   await see(venue.name);
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
+    mayShowUserSettingsDialog: false,
+  });
 });
 
 test('jitter does not move the origin, and nothing of it outlives sign-out', () => {

@@ -7,11 +7,13 @@ export interface Fix extends Position {
   accuracyMetres: number;
 }
 
-async function takeFix(precise: boolean): Promise<Fix | 'unavailable'> {
+async function takeFix(ask: boolean, precise: boolean): Promise<Fix | 'unavailable'> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const found = await Promise.race([
     Location.getCurrentPositionAsync({
       accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Balanced,
+      // Android's "turn on location" dialog leaves the app, and each return would open it again.
+      mayShowUserSettingsDialog: ask,
     }),
     // Indoors, a phone can wait for satellites for ever.
     new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), PATIENCE_MS))),
@@ -21,7 +23,7 @@ async function takeFix(precise: boolean): Promise<Fix | 'unavailable'> {
   return { lat: latitude, lng: longitude, accuracyMetres: accuracy ?? 0 };
 }
 
-/** Where the phone is. Only `ask` lets it show the system's permission prompt. */
+/** Where the phone is. Only `ask` lets it show the system's prompts. */
 export async function locateDevice({ ask = false, precise = false } = {}): Promise<
   Fix | 'denied' | 'unavailable'
 > {
@@ -29,7 +31,7 @@ export async function locateDevice({ ask = false, precise = false } = {}): Promi
     const { granted } = await (ask
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
-    return granted ? await takeFix(precise) : 'denied';
+    return granted ? await takeFix(ask, precise) : 'denied';
   } catch {
     return 'unavailable';
   }

@@ -41,6 +41,10 @@ Object.assign(NativeModules.RNCNetInfo, {
   getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
 });
 
+// Hermes has none of these, and the linter cannot see a library reach for them.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'])
+  delete Intl[name];
+
 configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => require('@react-native-async-storage/async-storage').clear());
 // Answers come over a real socket, at moments that no act() can cover.

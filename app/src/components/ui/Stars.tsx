@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatNumber } from '../../utils/format';
 import { haptics } from './haptics';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -14,9 +15,9 @@ function glyph(value: number, star: number) {
 }
 
 export function Stars({ value, size = 16 }: { value: number; size?: number }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { colors } = useTheme();
-  const spoken = value.toLocaleString(i18n.language, { maximumFractionDigits: 1 });
+  const spoken = formatNumber(value, Number.isInteger(value) ? 0 : 1);
   return (
     <Row accessible role="img" aria-label={t('ui.rating', { value: spoken })} style={styles.tight}>
       {SCALE.map((star) => (
