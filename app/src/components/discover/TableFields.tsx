@@ -1,7 +1,7 @@
 import { limits, minutesIntoServiceDay, serviceDayOf } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { DayPicker } from '../form';
-import { Chip, ChipRow, Row, Stack, Stepper, Text } from '../ui';
+import { Chip, ChipRow, Stack, StepperRow } from '../ui';
 import { clockOf, firstMinute, LAST_MINUTE, notInThePast, TIME_STEP, type Table } from './filters';
 
 const meals = [
@@ -30,30 +30,26 @@ export function TableFields({ value, onChange, localNow }: Props) {
         value={value.date}
         onChange={(date) => change({ date })}
       />
-      <Row wrap justify="space-between">
-        <Text variant="bodyStrong">{t('discover.filters.party')}</Text>
-        <Stepper
-          wide
-          label={t('discover.filters.party')}
-          value={value.partySize}
-          min={1}
-          max={limits.partySize}
-          onChange={(partySize) => change({ partySize })}
-        />
-      </Row>
-      <Row wrap justify="space-between">
-        <Text variant="bodyStrong">{t('discover.filters.around')}</Text>
-        <Stepper
-          wide
-          label={t('discover.filters.around')}
-          value={minutesIntoServiceDay(value.time)}
-          min={earliest}
-          max={LAST_MINUTE}
-          step={TIME_STEP}
-          format={clockOf}
-          onChange={(minutes) => change({ time: clockOf(minutes) })}
-        />
-      </Row>
+      <StepperRow
+        flush
+        wide
+        title={t('discover.filters.party')}
+        value={value.partySize}
+        min={1}
+        max={limits.partySize}
+        onChange={(partySize) => change({ partySize })}
+      />
+      <StepperRow
+        flush
+        wide
+        title={t('discover.filters.around')}
+        value={minutesIntoServiceDay(value.time)}
+        min={earliest}
+        max={LAST_MINUTE}
+        step={TIME_STEP}
+        format={clockOf}
+        onChange={(minutes) => change({ time: clockOf(minutes) })}
+      />
       {ahead.length > 1 && (
         <ChipRow>
           {ahead.map(({ name, time }) => (

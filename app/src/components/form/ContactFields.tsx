@@ -45,12 +45,11 @@ export function ContactFields<Input extends Contact, Output>(props: { form: Form
       <FormTextField
         control={control}
         name="phone"
-        kind="optionalText"
+        kind="phone"
         label={t('reservations.contact.phone')}
         hint={t('reservations.contact.phoneHint')}
         icon="call-outline"
         autoComplete="tel"
-        inputMode="tel"
       />
     </>
   );

@@ -1,17 +1,27 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../ui';
 
-/** How what is typed becomes the form's value. */
-const readers = {
-  text: (text: string) => text,
-  optionalText: (text: string) => (text.trim() ? text : null),
-  integer: (text: string) => (/\d/.test(text) ? Number(text.replace(/\D/g, '').slice(0, 9)) : null),
-};
+const asTyped = (text: string) => text;
+const nullIfBlank = (text: string) => (text.trim() ? text : null);
+const asInteger = (text: string) =>
+  /\d/.test(text) ? Number(text.replace(/\D/g, '').slice(0, 9)) : null;
+
+/** How what is typed becomes the form's value, and the keyboard that it is typed on. */
+const kinds = {
+  text: { toValue: asTyped, keyboard: {} },
+  optionalText: { toValue: nullIfBlank, keyboard: {} },
+  integer: { toValue: asInteger, keyboard: { inputMode: 'numeric' } },
+  phone: { toValue: nullIfBlank, keyboard: { inputMode: 'tel' } },
+  email: {
+    toValue: asTyped,
+    keyboard: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  },
+} as const;
 
 interface Props<Input extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'error'> {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
-  kind?: keyof typeof readers;
+  kind?: keyof typeof kinds;
 }
 
 export function FormTextField<Input extends FieldValues, Output>({
@@ -24,14 +34,14 @@ export function FormTextField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
-      inputMode={kind === 'integer' ? 'numeric' : undefined}
+      {...kinds[kind].keyboard}
       onBlur={field.onBlur}
       {...input}
       ref={field.ref}
       value={String(field.value ?? '')}
       error={fieldState.error?.message}
       onChangeText={(text) => {
-        field.onChange(readers[kind](text));
+        field.onChange(kinds[kind].toValue(text));
         onChangeText?.(text);
       }}
     />

@@ -3,6 +3,7 @@ export { ContactFields } from './ContactFields';
 export { DateTimeField } from './DateTimeField';
 export { DayPicker } from './DayPicker';
 export { FormPriceField } from './FormPriceField';
+export { FormScreen } from './FormScreen';
 export { FormTextField } from './FormTextField';
 export { PhotoField } from './PhotoField';
 export { ReasonSheet } from './ReasonSheet';

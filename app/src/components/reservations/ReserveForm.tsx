@@ -5,17 +5,7 @@ import { useCreateReservationMutation } from '../../services/api/reservations';
 import { formatDay } from '../../utils/format';
 import { ContactFields, DayPicker, FormTextField, SubmitButton, useSubmitForm } from '../form';
 import { QueryView } from '../query';
-import {
-  Panel,
-  Row,
-  Screen,
-  SectionHeader,
-  Skeleton,
-  Stack,
-  Stepper,
-  Text,
-  useCelebration,
-} from '../ui';
+import { Panel, Screen, SectionHeader, Skeleton, Stack, StepperRow, useCelebration } from '../ui';
 import { AfterMidnightNote } from './AfterMidnightNote';
 import { SlotPicker } from './SlotPicker';
 import type { TableChoice } from './useTableChoice';
@@ -66,22 +56,15 @@ export function ReserveForm({ venue, choice }: { venue: Venue; choice: TableChoi
         value={date}
         onChange={(day) => choose({ date: day })}
       />
-      <Panel padded>
-        <Row justify="space-between" wrap>
-          <Stack gap="none">
-            <Text variant="subheading">{t('reservations.form.party')}</Text>
-            <Text variant="caption" tone="secondary">
-              {t('reservations.form.partyLimit', { max: venue.maxParty })}
-            </Text>
-          </Stack>
-          <Stepper
-            label={t('reservations.form.party')}
-            value={partySize}
-            min={1}
-            max={venue.maxParty}
-            onChange={(size) => choose({ partySize: size })}
-          />
-        </Row>
+      <Panel>
+        <StepperRow
+          title={t('reservations.form.party')}
+          subtitle={t('reservations.form.partyLimit', { max: venue.maxParty })}
+          value={partySize}
+          min={1}
+          max={venue.maxParty}
+          onChange={(size) => choose({ partySize: size })}
+        />
       </Panel>
       <Stack>
         <SectionHeader title={t('reservations.form.time')} />

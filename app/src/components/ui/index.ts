@@ -42,6 +42,7 @@ export { Skeleton, SkeletonList } from './Skeleton';
 export { Row, Stack } from './Stack';
 export { Stars, StarsInput } from './Stars';
 export { Stepper } from './Stepper';
+export { StepperRow } from './StepperRow';
 export { StickyBar } from './StickyBar';
 export { SwitchRow } from './SwitchRow';
 export { Text, type TextTone } from './Text';

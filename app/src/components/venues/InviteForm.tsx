@@ -29,13 +29,11 @@ export function InviteForm() {
       <FormTextField
         control={form.control}
         name="email"
+        kind="email"
         label={t('venues.staff.email')}
         hint={t('venues.staff.emailHint')}
         icon="mail-outline"
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
       />
       <FormTextField
         control={form.control}

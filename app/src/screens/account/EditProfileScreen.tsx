@@ -1,9 +1,9 @@
 import { endpoints, type User } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ContactFields, FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
+import { ContactFields, FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { QueryView } from '../../components/query';
-import { Panel, Screen, useToast } from '../../components/ui';
+import { Panel, useToast } from '../../components/ui';
 import { useGetMeQuery, useUpdateMeMutation } from '../../services/api/session';
 
 const schema = endpoints.updateMe.input.pick({ displayName: true, fullName: true, phone: true });
@@ -24,11 +24,7 @@ function ProfileForm({ me }: { me: User }) {
   });
 
   return (
-    <Screen
-      scroll
-      title={t('account.profile.title')}
-      footer={<SubmitButton form={form} title={t('common.save')} />}
-    >
+    <FormScreen title={t('account.profile.title')} form={form}>
       <Panel padded>
         <FormTextField
           control={form.control}
@@ -42,7 +38,7 @@ function ProfileForm({ me }: { me: User }) {
       <Panel padded title={t('account.profile.contact')}>
         <ContactFields form={form} />
       </Panel>
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { usualLabels } from '../../components/addresses/labels';
 import { PlaceFields } from '../../components/addresses/PlaceFields';
 import { useAddressForm } from '../../components/addresses/useAddressForm';
-import { FormTextField, SubmitButton } from '../../components/form';
+import { FormScreen, FormTextField } from '../../components/form';
 import { QueryView } from '../../components/query';
-import { Chip, ChipRow, Screen, Stack } from '../../components/ui';
+import { Chip, ChipRow, Stack } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useListAddressesQuery } from '../../services/api/addresses';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
@@ -33,10 +33,10 @@ function AddressForm({ editing }: { editing?: Address }) {
   const label = useWatch({ control: form.control, name: 'label' });
 
   return (
-    <Screen
-      scroll
+    <FormScreen
       title={t(editing ? 'addresses.form.editTitle' : 'addresses.form.newTitle')}
-      footer={<SubmitButton form={form} title={t('addresses.form.save')} />}
+      form={form}
+      submitTitle={t('addresses.form.save')}
     >
       <PlaceFields form={form} kind="address" autoFocus={!editing}>
         <Stack gap="xs">
@@ -59,6 +59,6 @@ function AddressForm({ editing }: { editing?: Address }) {
           </ChipRow>
         </Stack>
       </PlaceFields>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -30,13 +30,11 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
       <FormTextField
         control={form.control}
         name="email"
+        kind="email"
         label={t('auth.email.label')}
         placeholder={t('auth.email.placeholder')}
         icon="mail-outline"
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
         enterKeyHint="send"
         onSubmitEditing={form.submit}

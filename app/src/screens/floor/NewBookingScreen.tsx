@@ -3,17 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BookingSlotField } from '../../components/floor/BookingSlotField';
-import { DayPicker, FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
+import { DayPicker, FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { QueryView } from '../../components/query';
-import {
-  Panel,
-  PanelRow,
-  Screen,
-  SegmentedTabs,
-  Skeleton,
-  Stepper,
-  useToast,
-} from '../../components/ui';
+import { Panel, SegmentedTabs, Skeleton, StepperRow, useToast } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreateBookingMutation, useGetDayBookQuery } from '../../services/api/floor';
@@ -56,11 +48,7 @@ function BookingForm({ date: firstDate, today }: Pick<DayBook, 'date' | 'today'>
   }
 
   return (
-    <Screen
-      scroll
-      title={t('floor.new.title')}
-      footer={<SubmitButton form={form} title={t('floor.new.save')} />}
-    >
+    <FormScreen title={t('floor.new.title')} form={form} submitTitle={t('floor.new.save')}>
       <SegmentedTabs
         options={schema.shape.source.options.map((value) => ({
           value,
@@ -79,17 +67,12 @@ function BookingForm({ date: firstDate, today }: Pick<DayBook, 'date' | 'today'>
         autoCapitalize="words"
       />
       <Panel>
-        <PanelRow
+        <StepperRow
           title={t('reservations.form.party')}
-          trailing={
-            <Stepper
-              label={t('reservations.form.party')}
-              min={1}
-              max={limits.partySize}
-              value={party.value}
-              onChange={party.onChange}
-            />
-          }
+          min={1}
+          max={limits.partySize}
+          value={party.value}
+          onChange={party.onChange}
         />
       </Panel>
       {source.value === 'phone' && (
@@ -108,9 +91,8 @@ function BookingForm({ date: firstDate, today }: Pick<DayBook, 'date' | 'today'>
       <FormTextField
         control={control}
         name="phone"
-        kind="optionalText"
+        kind="phone"
         label={t('reservations.contact.phone')}
-        keyboardType="phone-pad"
       />
       <FormTextField
         multiline
@@ -119,7 +101,7 @@ function BookingForm({ date: firstDate, today }: Pick<DayBook, 'date' | 'today'>
         label={t('reservations.form.note')}
         limit={limits.note}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

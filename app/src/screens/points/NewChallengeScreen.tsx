@@ -1,18 +1,9 @@
 import { challengeKinds, endpoints, limits, maxChallengePoints, shiftDate } from '@partiu/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField, FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
+import { DateTimeField, FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { challengeIcon } from '../../components/points/challengeWords';
-import {
-  Panel,
-  PanelRow,
-  Row,
-  Screen,
-  Stepper,
-  SwitchRow,
-  Text,
-  useToast,
-} from '../../components/ui';
+import { Panel, PanelRow, StepperRow, SwitchRow, useToast } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useNow } from '../../hooks/useNow';
 import { i18n } from '../../i18n';
@@ -54,11 +45,11 @@ export function NewChallengeScreen({ navigation }: ScreenProps<'NewChallenge'>) 
   const lastDate = useController({ control, name: 'lastDate' }).field;
 
   return (
-    <Screen
-      scroll
+    <FormScreen
       title={t('points.manageChallenges.add')}
       subtitle={name}
-      footer={<SubmitButton form={form} title={t('points.manageChallenges.submit')} />}
+      form={form}
+      submitTitle={t('points.manageChallenges.submit')}
     >
       <FormTextField
         control={control}
@@ -80,16 +71,14 @@ export function NewChallengeScreen({ navigation }: ScreenProps<'NewChallenge'>) 
         ))}
       </Panel>
       <Panel padded hint={t('points.manageChallenges.fixed')}>
-        <Row wrap justify="space-between">
-          <Text variant="bodyStrong">{t('points.manageChallenges.target')}</Text>
-          <Stepper
-            label={t('points.manageChallenges.target')}
-            value={target.value}
-            onChange={target.onChange}
-            min={1}
-            max={limits.challengeTarget}
-          />
-        </Row>
+        <StepperRow
+          flush
+          title={t('points.manageChallenges.target')}
+          value={target.value}
+          onChange={target.onChange}
+          min={1}
+          max={limits.challengeTarget}
+        />
         <FormTextField
           control={control}
           name="rewardPoints"
@@ -114,6 +103,6 @@ export function NewChallengeScreen({ navigation }: ScreenProps<'NewChallenge'>) 
           />
         )}
       </Panel>
-    </Screen>
+    </FormScreen>
   );
 }

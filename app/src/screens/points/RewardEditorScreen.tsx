@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { FormTextField, SubmitButton, useSubmitForm } from '../../components/form';
+import { FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { formatPoints } from '../../components/points/formatPoints';
 import { useManagedRewards } from '../../components/points/useManagedRewards';
 import { QueryView } from '../../components/query';
-import { Panel, Screen, SwitchRow, useToast } from '../../components/ui';
+import { Panel, SwitchRow, useToast } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreateRewardMutation, useUpdateRewardMutation } from '../../services/api/points';
@@ -68,11 +68,10 @@ function RewardForm({ reward }: { reward?: Reward }) {
   const active = useController({ control, name: 'active' }).field;
 
   return (
-    <Screen
-      scroll
+    <FormScreen
       title={t(reward ? 'points.manageRewards.edit' : 'points.manageRewards.add')}
       subtitle={venue.name}
-      footer={<SubmitButton form={form} title={t('common.save')} />}
+      form={form}
     >
       <FormTextField
         control={control}
@@ -114,6 +113,6 @@ function RewardForm({ reward }: { reward?: Reward }) {
           />
         </Panel>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

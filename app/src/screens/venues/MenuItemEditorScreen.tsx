@@ -3,10 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormPriceField, FormTextField, PhotoField, useSubmitForm } from '../../components/form';
+import {
+  FormPriceField,
+  FormScreen,
+  FormTextField,
+  PhotoField,
+  useSubmitForm,
+} from '../../components/form';
 import { NotFoundState } from '../../components/shell/NotFoundState';
 import { Button, Chip, ChipField, Panel, Screen, SwitchRow } from '../../components/ui';
-import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnMenu } from '../../components/venues/OwnerView';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/types';
@@ -81,7 +86,7 @@ function ItemForm({ sections, sectionId, item }: Props) {
   const soldOut = useController({ control, name: 'soldOut' }).field;
 
   return (
-    <EditorScreen
+    <FormScreen
       title={t(item ? 'venues.menu.editItem' : 'venues.menu.newItem')}
       form={form}
       uploading={uploading}
@@ -142,6 +147,6 @@ function ItemForm({ sections, sectionId, item }: Props) {
           />
         </>
       )}
-    </EditorScreen>
+    </FormScreen>
   );
 }

@@ -1,9 +1,8 @@
 import { endpoints, type MenuSection } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, useSubmitForm } from '../../components/form';
+import { FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { Button, Chip, ChipField } from '../../components/ui';
-import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnMenu } from '../../components/venues/OwnerView';
 import { useAction } from '../../hooks/useAction';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
@@ -67,7 +66,7 @@ function SectionForm({ sections, section }: { sections: MenuSection[]; section?:
     .filter((suggestion) => !sections.some(({ name }) => name === suggestion));
 
   return (
-    <EditorScreen
+    <FormScreen
       title={t(section ? 'venues.menu.editSection' : 'venues.menu.newSection')}
       form={form}
     >
@@ -98,6 +97,6 @@ function SectionForm({ sections, section }: { sections: MenuSection[]; section?:
           onPress={removal.run}
         />
       )}
-    </EditorScreen>
+    </FormScreen>
   );
 }

@@ -2,8 +2,8 @@ import { endpoints, type Venue } from '@partiu/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PlaceFields } from '../../components/addresses/PlaceFields';
+import { FormScreen } from '../../components/form';
 import { Panel, PanelRow } from '../../components/ui';
-import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnVenue } from '../../components/venues/OwnerView';
 import { useVenueForm } from '../../components/venues/useVenueForm';
 import { zoneChoices } from '../../components/venues/zoneChoices';
@@ -42,7 +42,7 @@ function AddressForm({ venue }: { venue: Venue }) {
   }).field;
 
   return (
-    <EditorScreen title={t('venues.address.title')} form={form}>
+    <FormScreen title={t('venues.address.title')} form={form}>
       <PlaceFields form={form} kind="door" />
       <Panel title={t('venues.address.zone')} hint={t('venues.address.zoneHint')}>
         {zoneChoices(venue.timeZone).map(({ id, name, offset }) => (
@@ -55,6 +55,6 @@ function AddressForm({ venue }: { venue: Venue }) {
           />
         ))}
       </Panel>
-    </EditorScreen>
+    </FormScreen>
   );
 }

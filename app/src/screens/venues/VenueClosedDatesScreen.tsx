@@ -9,8 +9,8 @@ import {
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/form';
 import { Button, EmptyState, IconButton, Panel, PanelRow } from '../../components/ui';
-import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnVenue } from '../../components/venues/OwnerView';
 import { useVenueForm } from '../../components/venues/useVenueForm';
 import { useDevice } from '../../services/device';
@@ -47,7 +47,7 @@ function ClosedDatesForm({ venue }: { venue: Venue }) {
   } as const;
 
   return (
-    <EditorScreen
+    <FormScreen
       title={t('venues.closed.title')}
       form={form}
       nothingToSave={!latest && !form.formState.isDirty}
@@ -93,6 +93,6 @@ function ClosedDatesForm({ venue }: { venue: Venue }) {
           onClose={() => setPicking(false)}
         />
       )}
-    </EditorScreen>
+    </FormScreen>
   );
 }

@@ -2,9 +2,9 @@ import { endpoints, hasHours, weekdays, type Venue, type Weekday } from '@partiu
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/form';
 import { Notice, Panel, PanelRow } from '../../components/ui';
 import { DayHoursSheet } from '../../components/venues/DayHoursSheet';
-import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnVenue } from '../../components/venues/OwnerView';
 import { rangeOf, spanAround } from '../../components/venues/slotRange';
 import { useVenueForm } from '../../components/venues/useVenueForm';
@@ -32,7 +32,7 @@ function HoursForm({ venue }: { venue: Venue }) {
   }
 
   return (
-    <EditorScreen title={t('venues.hours.title')} form={form}>
+    <FormScreen title={t('venues.hours.title')} form={form}>
       {!isStated && <Notice icon="bulb" message={t('venues.hours.start')} />}
       <Panel hint={t(isStated ? 'venues.hours.hint' : 'venues.hours.noneHint')}>
         {weekdays.map((day) => (
@@ -56,6 +56,6 @@ function HoursForm({ venue }: { venue: Venue }) {
         suggestion={suggestion}
         onChange={onChange}
       />
-    </EditorScreen>
+    </FormScreen>
   );
 }

@@ -1,9 +1,8 @@
 import { endpoints, limits, type Venue } from '@partiu/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AddPhotoTile } from '../../components/form';
+import { AddPhotoTile, FormScreen } from '../../components/form';
 import { EmptyState, FieldNote } from '../../components/ui';
-import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnVenue } from '../../components/venues/OwnerView';
 import { PhotoGrid } from '../../components/venues/PhotoGrid';
 import { useVenueForm } from '../../components/venues/useVenueForm';
@@ -30,7 +29,7 @@ function PhotosForm({ venue }: { venue: Venue }) {
   const add = { title: t('venues.photos.add'), onPress: () => pick(room) };
 
   return (
-    <EditorScreen
+    <FormScreen
       gap="sm"
       title={t('venues.photos.title')}
       subtitle={t('venues.photos.used', { used: photos.length, limit: limits.photosPerVenue })}
@@ -55,6 +54,6 @@ function PhotosForm({ venue }: { venue: Venue }) {
           )}
         </>
       )}
-    </EditorScreen>
+    </FormScreen>
   );
 }

@@ -1,9 +1,8 @@
 import { endpoints, limits, type Venue } from '@partiu/contract';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components/form';
+import { FormScreen, FormTextField } from '../../components/form';
 import { CategoryPicker } from '../../components/venues/CategoryPicker';
-import { EditorScreen } from '../../components/venues/EditorScreen';
 import { OwnVenue } from '../../components/venues/OwnerView';
 import { useVenueForm } from '../../components/venues/useVenueForm';
 
@@ -29,7 +28,7 @@ function ProfileForm({ venue }: { venue: Venue }) {
   const { control } = form;
 
   return (
-    <EditorScreen title={t('venues.profile.title')} form={form}>
+    <FormScreen title={t('venues.profile.title')} form={form}>
       <FormTextField
         control={control}
         name="name"
@@ -58,12 +57,11 @@ function ProfileForm({ venue }: { venue: Venue }) {
       <FormTextField
         control={control}
         name="phone"
-        kind="optionalText"
+        kind="phone"
         label={t('venues.profile.phone')}
         hint={t('venues.profile.phoneHint')}
         icon="logo-whatsapp"
-        inputMode="tel"
       />
-    </EditorScreen>
+    </FormScreen>
   );
 }

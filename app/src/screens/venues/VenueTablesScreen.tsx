@@ -1,8 +1,8 @@
 import { endpoints, limits, type Venue } from '@partiu/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice, Panel, PanelRow, Stepper, SwitchRow } from '../../components/ui';
-import { EditorScreen } from '../../components/venues/EditorScreen';
+import { FormScreen } from '../../components/form';
+import { Notice, Panel, StepperRow, SwitchRow } from '../../components/ui';
 import { OwnVenue } from '../../components/venues/OwnerView';
 import { mostSlotsInADay } from '../../components/venues/slotRange';
 import { SlotsField } from '../../components/venues/SlotsField';
@@ -35,19 +35,21 @@ function TablesForm({ venue }: { venue: Venue }) {
   const offered = mostSlotsInADay(slots.value, venue.hours);
 
   return (
-    <EditorScreen title={t('venues.tables.title')} form={form}>
+    <FormScreen title={t('venues.tables.title')} form={form}>
       <SlotsField value={slots.value} onChange={slots.onChange} />
       <Panel title={t('venues.tables.howMany')}>
-        <CountRow
+        <StepperRow
           title={t('venues.tables.capacity')}
           value={capacity.value}
           onChange={capacity.onChange}
+          min={1}
           max={limits.slotCapacity}
         />
-        <CountRow
+        <StepperRow
           title={t('venues.tables.party')}
           value={party.value}
           onChange={party.onChange}
+          min={1}
           max={limits.partySize}
         />
       </Panel>
@@ -71,25 +73,15 @@ function TablesForm({ venue }: { venue: Venue }) {
           onChange={(on) => autoApprove.onChange(on ? Math.min(SMALL_PARTY, party.value) : null)}
         />
         {!!autoApprove.value && (
-          <CountRow
+          <StepperRow
             title={t('venues.tables.autoApproveUpTo')}
             value={Math.min(autoApprove.value, party.value)}
             onChange={autoApprove.onChange}
+            min={1}
             max={party.value}
           />
         )}
       </Panel>
-    </EditorScreen>
+    </FormScreen>
   );
-}
-
-interface CountProps {
-  title: string;
-  value: number;
-  onChange: (value: number) => void;
-  max: number;
-}
-
-function CountRow({ title, ...count }: CountProps) {
-  return <PanelRow title={title} trailing={<Stepper label={title} min={1} {...count} />} />;
 }
