@@ -5,11 +5,11 @@ import { useEffect, useState } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
+import { beats } from '../../services/api';
 import { useSearchVenuesInfiniteQuery } from '../../services/api/discover';
 import type { Filters } from './filters';
 
 const TYPING_PAUSE_MS = 250;
-const FRESH_MS = 60_000;
 
 /** What the person is looking for on Discover, and the venues that answer it. */
 export function useVenueSearch() {
@@ -34,9 +34,9 @@ export function useVenueSearch() {
 
   // Crowds and free tables change by the minute. A longer list would cost a request for each page.
   useRefreshInView(() => {
-    const isStale = Date.now() - (query.startedTimeStamp ?? Infinity) > FRESH_MS;
+    const isStale = Date.now() - (query.startedTimeStamp ?? Infinity) > beats.slow;
     if (isStale && query.currentData?.pages.length === 1) void query.refetch();
-  }, FRESH_MS);
+  }, beats.slow);
 
   return {
     ...area,

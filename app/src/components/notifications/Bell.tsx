@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe, useSignedIn } from '../../hooks/useMe';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
+import { beats } from '../../services/api';
 import { useGetMeQuery } from '../../services/api/session';
 import { IconButton } from '../ui';
-
-export const NEWS_BEAT_MS = 30_000;
 
 function SignedInBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useMe()?.unreadNotifications ?? 0;
-  useRefreshInView(useGetMeQuery().refetch, NEWS_BEAT_MS);
+  useRefreshInView(useGetMeQuery().refetch, beats.news);
   return (
     <IconButton
       icon={count > 0 ? 'notifications' : 'notifications-outline'}

@@ -1,12 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { beats } from '../../services/api';
 import { radius } from '../../utils/theme';
 import { QueryView, type Query } from '../query/QueryView';
 import { Button, Skeleton } from '../ui';
 import { RotatingQr, type QrBatch } from './RotatingQr';
 
-/** A batch lasts half an hour. Asking every minute keeps nearly all of that in hand for an outage. */
-export const TOP_UP = { pollingInterval: 60_000 };
+/** A batch lasts half an hour. Asking every minute, also out of view, keeps nearly all of it for an outage. */
+export const KEEP_TOPPED_UP = { pollingInterval: beats.slow };
 
 export function DoorQr({ query }: { query: Query<QrBatch> & { fulfilledTimeStamp?: number } }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { Notification } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { NEWS_BEAT_MS } from '../../components/notifications/Bell';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { useReadOnOpen } from '../../components/notifications/useReadOnOpen';
 import { PagedList } from '../../components/query';
 import { EmptyState, Screen } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
+import { beats } from '../../services/api';
 import { useListNotificationsInfiniteQuery } from '../../services/api/account';
 
 export function NotificationsScreen() {
@@ -14,7 +14,7 @@ export function NotificationsScreen() {
   const now = useNow();
   const query = useListNotificationsInfiniteQuery();
   const isNew = useReadOnOpen(query);
-  useRefreshInView(query.refetch, NEWS_BEAT_MS);
+  useRefreshInView(query.refetch, beats.news);
   return (
     <Screen title={t('account.notifications.title')}>
       <PagedList<Notification>

@@ -4,16 +4,15 @@ import { QueryView } from '../../components/query';
 import { IconButton, Screen } from '../../components/ui';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
 import type { ScreenProps } from '../../navigation/types';
+import { beats } from '../../services/api';
 import { useGetDoorListQuery } from '../../services/api/events';
 import { formatDate } from '../../utils/format';
-
-const POLL_MS = 5000;
 
 export function DoorListScreen({ route, navigation }: ScreenProps<'DoorList'>) {
   const { t } = useTranslation();
   const { eventId } = route.params;
   const query = useGetDoorListQuery({ id: eventId });
-  useRefreshInView(query.refetch, POLL_MS);
+  useRefreshInView(query.refetch, beats.live);
   const title = t('events.door.title');
   const qr = (
     <IconButton

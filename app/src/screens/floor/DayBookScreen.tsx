@@ -6,7 +6,8 @@ import { IconButton, Screen } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
 import type { ScreenProps } from '../../navigation/types';
-import { FLOOR_BEAT_MS, useGetDayBookQuery } from '../../services/api/floor';
+import { beats } from '../../services/api';
+import { useGetDayBookQuery } from '../../services/api/floor';
 
 export function DayBookScreen({ route, navigation }: ScreenProps<'DayBook'>) {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function DayBookScreen({ route, navigation }: ScreenProps<'DayBook'>) {
   // Today is asked for without a date, so that a book left open turns with the day.
   const date = route.params?.date;
   const query = useGetDayBookQuery({ id, date });
-  useRefreshInView(query.refetch, FLOOR_BEAT_MS);
+  useRefreshInView(query.refetch, beats.live);
   const today = query.data?.today;
 
   return (

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { DoorQr, TOP_UP } from '../../components/points/DoorQr';
+import { DoorQr, KEEP_TOPPED_UP } from '../../components/points/DoorQr';
 import { Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetEventQrQuery } from '../../services/api/points';
 
 export function EventQrScreen({ route }: ScreenProps<'EventQr'>) {
   const { t } = useTranslation();
-  const query = useGetEventQrQuery({ id: route.params.eventId }, TOP_UP);
+  const query = useGetEventQrQuery({ id: route.params.eventId }, KEEP_TOPPED_UP);
   return (
     <Screen
       scroll

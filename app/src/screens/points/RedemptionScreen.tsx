@@ -1,15 +1,15 @@
 import type { Redemption } from '@partiu/contract';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CodeTicket, useCodeStatus } from '../../components/points/CodeTicket';
 import { formatPoints } from '../../components/points/formatPoints';
 import { useOpenCodes } from '../../components/points/useOpenCodes';
 import { QueryView } from '../../components/query';
 import { Button, Screen, SkeletonList, Text } from '../../components/ui';
+import { useRefreshInView } from '../../hooks/useRefreshInView';
 import type { ScreenProps } from '../../navigation/types';
+import { beats } from '../../services/api';
 import { useGetRedemptionQuery } from '../../services/api/points';
-
-const WATCH_EVERY_MS = 4000;
 
 export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
   const { t } = useTranslation();
@@ -17,11 +17,15 @@ export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
   const query = useGetRedemptionQuery({ id });
   // So that a code opens offline even if it has only ever been seen in the list.
   const listed = useOpenCodes().find((code) => code.id === id);
+  const shown = query.currentData ?? listed;
+
+  // The ticket turns to "used" in the guest's hand as the venue confirms it.
+  useRefreshInView(() => shown?.status === 'issued' && query.refetch(), beats.live);
 
   return (
     <Screen scroll title={t('points.codes.one')}>
       <QueryView
-        query={{ ...query, currentData: query.currentData ?? listed }}
+        query={{ ...query, currentData: shown }}
         skeleton={<SkeletonList shape="ticket" count={1} />}
       >
         {(redemption) => <Code redemption={redemption} />}
@@ -33,14 +37,8 @@ export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
 function Code({ redemption }: { redemption: Redemption }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, venueId, costPoints } = redemption;
+  const { venueId, costPoints } = redemption;
   const status = useCodeStatus(redemption);
-  // The ticket turns to "used" in the guest's hand as the venue confirms it.
-  const watching = useIsFocused() && status === 'issued';
-  useGetRedemptionQuery(
-    { id },
-    { skip: !watching, pollingInterval: WATCH_EVERY_MS, refetchOnMountOrArgChange: false },
-  );
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,6 +15,7 @@ import { EmptyState, IconButton, Screen, SectionHeader, Stack } from '../../comp
 import { useSignedIn } from '../../hooks/useMe';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
 import { openTab } from '../../navigation/actions';
+import { beats } from '../../services/api';
 import {
   useListChallengesInfiniteQuery,
   useSearchRewardsInfiniteQuery,
@@ -45,7 +45,7 @@ function Wallet() {
   const venues = useSearchRewardsInfiniteQuery(position);
 
   const refreshPoints = useRefreshPoints();
-  useRefreshInView(refreshPoints, MINUTE_MS);
+  useRefreshInView(refreshPoints, beats.slow);
   const pull = usePullToRefresh(challenges, venues);
   const seeCodes = () => navigation.navigate('Redemptions');
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DoorQr, TOP_UP } from '../../components/points/DoorQr';
+import { DoorQr, KEEP_TOPPED_UP } from '../../components/points/DoorQr';
 import { Screen } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useGetVenueQrQuery } from '../../services/api/points';
@@ -7,7 +7,7 @@ import { useGetVenueQrQuery } from '../../services/api/points';
 export function VenueQrScreen() {
   const { t } = useTranslation();
   const { id, name } = useManagedVenue();
-  const query = useGetVenueQrQuery({ id }, TOP_UP);
+  const query = useGetVenueQrQuery({ id }, KEEP_TOPPED_UP);
   return (
     <Screen scroll large background="wash" title={t('points.qr.title')} subtitle={name}>
       <DoorQr query={query} />

@@ -1,9 +1,6 @@
 import { endpoints } from '@partiu/contract';
 import { api, pagedRead, read, write } from '.';
 
-/** How often a venue's screen asks for news while it is in front. */
-export const FLOOR_BEAT_MS = 5000;
-
 const book = { tags: ['reservations'], keepOffline: true } as const;
 const changesBook = { refreshes: ['reservations', 'slots', 'tonight'] } as const;
 

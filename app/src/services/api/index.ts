@@ -1,3 +1,4 @@
+export { beats } from './beats';
 export { pagedRead, read, write } from './builders';
 export { api } from './client';
 export { asFailure, type Failure } from './failure';
