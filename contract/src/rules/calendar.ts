@@ -19,6 +19,14 @@ export const weekdayOf = (date: string) =>
 export const minutesOfClock = (time: string) =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
+/** Minutes past 24 hours start the clock again. */
+export const clockOfMinutes = (minutes: number) =>
+  new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
+
+/** The halves of a local `YYYY-MM-DDTHH:MM`. */
+export const dateOf = (local: string) => local.slice(0, 10);
+export const timeOf = (local: string) => local.slice(11);
+
 /** Whether this time of a service day falls on the next calendar date. */
 export const isAfterMidnight = (time: string) => time < DAY_TURNS_AT;
 
@@ -31,7 +39,7 @@ export const compareSlots = (a: string, b: string) =>
 
 /** The service day that a local `YYYY-MM-DDTHH:MM` belongs to. */
 export const serviceDayOf = (local: string) =>
-  shiftDate(local.slice(0, 10), isAfterMidnight(local.slice(11)) ? -1 : 0);
+  shiftDate(dateOf(local), isAfterMidnight(timeOf(local)) ? -1 : 0);
 
 /** The local `YYYY-MM-DDTHH:MM` at which a service day's slot starts. */
 export const localStartOf = (date: string, slot: string) =>
