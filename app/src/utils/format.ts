@@ -49,8 +49,9 @@ export function formatDate(
   return format(day, pattern, { locale: dateLocales[currentLanguage()] });
 }
 
-/** The service day on the phone's own clock, for where the server has not named the venue's. */
-export const phoneToday = (now: Date) => serviceDayOf(format(now, "yyyy-MM-dd'T'HH:mm"));
+/** The phone's own wall clock and service day, for where the server has not given the venue's. */
+export const phoneLocalNow = (now: Date) => format(now, "yyyy-MM-dd'T'HH:mm");
+export const phoneToday = (now: Date) => serviceDayOf(phoneLocalNow(now));
 
 /** `Hoje`, `Amanhã`, `Ontem` or `sex, 8 jan`. `today` is the venue's, as the server sends it. */
 export function formatDay(date: string, today: string) {

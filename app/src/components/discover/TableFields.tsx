@@ -1,8 +1,8 @@
-import { limits, minutesIntoServiceDay, serviceDayOf } from '@partiu/contract';
+import { clockOfMinutes, limits, minutesIntoServiceDay, serviceDayOf } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { DayPicker } from '../form';
 import { Chip, ChipRow, Stack, StepperRow } from '../ui';
-import { clockOf, firstMinute, LAST_MINUTE, notInThePast, TIME_STEP, type Table } from './filters';
+import { firstMinute, LAST_MINUTE, notInThePast, TIME_STEP, type Table } from './filters';
 
 const meals = [
   { name: 'lunch', time: '12:30' },
@@ -47,8 +47,8 @@ export function TableFields({ value, onChange, localNow }: Props) {
         min={earliest}
         max={LAST_MINUTE}
         step={TIME_STEP}
-        format={clockOf}
-        onChange={(minutes) => change({ time: clockOf(minutes) })}
+        format={clockOfMinutes}
+        onChange={(minutes) => change({ time: clockOfMinutes(minutes) })}
       />
       {ahead.length > 1 && (
         <ChipRow>

@@ -1,10 +1,12 @@
 import {
   BOOKING_NOTICE_MS,
+  clockOfMinutes,
   DAY_TURNS_AT,
   MINUTE_MS,
   minutesIntoServiceDay,
   serviceDayOf,
   shiftDate,
+  timeOf,
   type Crowd,
 } from '@partiu/contract';
 
@@ -24,19 +26,16 @@ export const TIME_STEP = 30;
 const FIRST_MINUTE = minutesIntoServiceDay(DAY_TURNS_AT);
 export const LAST_MINUTE = FIRST_MINUTE + 24 * 60 - TIME_STEP;
 
-export const clockOf = (minutes: number) =>
-  new Date(minutes * MINUTE_MS).toISOString().slice(11, 16);
-
 /** The first half hour of a service day that is still worth asking for. */
 export function firstMinute(date: string, localNow: string) {
   if (date > serviceDayOf(localNow)) return FIRST_MINUTE;
-  const soonest = minutesIntoServiceDay(localNow.slice(11)) + BOOKING_NOTICE_MS / MINUTE_MS;
+  const soonest = minutesIntoServiceDay(timeOf(localNow)) + BOOKING_NOTICE_MS / MINUTE_MS;
   return Math.ceil(soonest / TIME_STEP) * TIME_STEP;
 }
 
 export const notInThePast = (table: Table, localNow: string): Table => ({
   ...table,
-  time: clockOf(
+  time: clockOfMinutes(
     Math.min(
       LAST_MINUTE,
       Math.max(minutesIntoServiceDay(table.time), firstMinute(table.date, localNow)),

@@ -1,12 +1,12 @@
 import type { Category } from '@partiu/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { format } from 'date-fns/format';
 import { useEffect, useState } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
 import { beats } from '../../services/api';
 import { useSearchVenuesInfiniteQuery } from '../../services/api/discover';
+import { phoneLocalNow } from '../../utils/format';
 import type { Filters } from './filters';
 
 const TYPING_PAUSE_MS = 250;
@@ -49,7 +49,7 @@ export function useVenueSearch() {
     setFilters,
     narrowed: Object.values(wanted).some(Boolean),
     /** The wall clock of the venues around, or the phone's until the server has given it. */
-    localNow: query.data?.pages[0]?.localNow ?? format(now, "yyyy-MM-dd'T'HH:mm"),
+    localNow: query.data?.pages[0]?.localNow ?? phoneLocalNow(now),
     clear() {
       setTyped('');
       setSettled('');

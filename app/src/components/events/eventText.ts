@@ -1,4 +1,4 @@
-import { isAfterMidnight, serviceDayOf, type EventSummary } from '@partiu/contract';
+import { dateOf, isAfterMidnight, serviceDayOf, timeOf, type EventSummary } from '@partiu/contract';
 import { i18n } from '../../i18n';
 import { formatDate, formatDay, formatMoney, formatNumber } from '../../utils/format';
 
@@ -25,12 +25,10 @@ function venueToday({ today, startsAt, localStartsAt }: EventSummary, now: Date)
 
 const eventDay = (event: EventSummary, now: Date) => formatDay(event.date, venueToday(event, now));
 
-export const clockTime = ({ localStartsAt }: EventSummary) => localStartsAt.slice(11);
-
 /** `23:00`, or `00:30 (early Sat)` for a party of Friday night. */
 export function eventTime(event: EventSummary) {
-  const time = clockTime(event);
-  const weekday = formatDate(event.localStartsAt.slice(0, 10), 'weekday');
+  const time = timeOf(event.localStartsAt);
+  const weekday = formatDate(dateOf(event.localStartsAt), 'weekday');
   return isAfterMidnight(time) ? i18n.t('events.nightOf', { time, weekday }) : time;
 }
 

@@ -1,4 +1,4 @@
-import type { Tonight } from '@partiu/contract';
+import { timeOf, type Tonight } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow } from '../ui';
@@ -15,7 +15,7 @@ export function TonightsEvents({ events }: Pick<Tonight, 'events'>) {
           icon="musical-notes"
           title={name}
           subtitle={t('floor.tonight.onList', {
-            time: localStartsAt.slice(11),
+            time: timeOf(localStartsAt),
             names: capacity ? `${confirmedCount}/${capacity}` : confirmedCount,
           })}
           onPress={() => navigation.navigate('DoorList', { eventId: id })}

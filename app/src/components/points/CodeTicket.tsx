@@ -1,4 +1,4 @@
-import { redemptionStatusAt, type Redemption } from '@partiu/contract';
+import { dateOf, redemptionStatusAt, timeOf, type Redemption } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,8 +35,8 @@ export function CodeTicket({ redemption, large }: Props) {
 
   const statusWord = t(`points.codes.status.${status}`);
   const validUntil = t('points.codes.validUntil', {
-    date: formatDate(localExpiresAt.slice(0, 10)),
-    time: localExpiresAt.slice(11),
+    date: formatDate(dateOf(localExpiresAt)),
+    time: timeOf(localExpiresAt),
   });
   const footer = usable
     ? ({ title: validUntil, icon: 'time-outline', tone: 'points' } as const)

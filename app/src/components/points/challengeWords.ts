@@ -1,7 +1,9 @@
 import {
   challengeKinds,
+  dateOf,
   DAY_TURNS_AT,
   shiftDate,
+  timeOf,
   type Challenge,
   type ChallengeKind,
 } from '@partiu/contract';
@@ -29,7 +31,7 @@ export const describeGoal = ({ kind, target, venueName }: Challenge) =>
 /** A challenge that ends as the day turns runs "until" the night before; any other end shows its time. */
 export function describeEnd({ localEndsAt }: Challenge) {
   if (!localEndsAt) return undefined;
-  const [date, time] = [localEndsAt.slice(0, 10), localEndsAt.slice(11)];
+  const [date, time] = [dateOf(localEndsAt), timeOf(localEndsAt)];
   return i18n.t('points.challenges.until', {
     date:
       time === DAY_TURNS_AT

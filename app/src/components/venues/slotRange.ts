@@ -1,4 +1,5 @@
 import {
+  clockOfMinutes,
   minutesIntoServiceDay,
   offeredSlots,
   shiftDate,
@@ -15,15 +16,11 @@ export interface SlotRange {
 
 export const slotIntervals = [15, 30, 60];
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
-const toClock = (minutes: number) =>
-  `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
-
 /** The range's slots, through midnight if need be. None when it ends before it starts. */
 export function slotsIn({ first, last, everyMinutes }: SlotRange): string[] {
   const start = minutesIntoServiceDay(first);
   const length = Math.floor((minutesIntoServiceDay(last) - start) / everyMinutes) + 1;
-  return Array.from({ length }, (_, index) => toClock(start + index * everyMinutes));
+  return Array.from({ length }, (_, index) => clockOfMinutes(start + index * everyMinutes));
 }
 
 const evening: SlotRange = { first: '18:00', last: '22:00', everyMinutes: 60 };
@@ -44,7 +41,7 @@ export const usualRange: Record<Category, SlotRange> = {
 /** Hours that suit the given slots: from the first one until two hours after the last. */
 export const spanAround = ({ first, last }: SlotRange) => ({
   opens: first,
-  closes: toClock(minutesIntoServiceDay(last) + 120),
+  closes: clockOfMinutes(minutesIntoServiceDay(last) + 120),
 });
 
 /** The coarsest range that holds these slots, which are in the night's order. */

@@ -4,6 +4,7 @@ import {
   field,
   limits,
   localStartOf,
+  timeOf,
   type EventDetail,
   type Venue,
 } from '@partiu/contract';
@@ -16,7 +17,7 @@ import { useCreateEventMutation, useUpdateEventMutation } from '../../../service
 import { blankPlace, type PlaceValues } from '../../addresses/placeValues';
 import { useSubmitForm } from '../../form';
 import { useToast } from '../../ui';
-import { clockTime, counted } from '../eventText';
+import { counted } from '../eventText';
 
 const eventInput = endpoints.createEvent.input;
 
@@ -122,7 +123,7 @@ export function useEventForm(venue: Venue, event?: EventDetail) {
       description: event?.description ?? '',
       poster: event?.poster ?? null,
       date: event?.date,
-      time: event && clockTime(event),
+      time: event && timeOf(event.localStartsAt),
       lineup: event?.lineup.join('\n') ?? '',
       priceTiers: event?.priceTiers ?? [],
       capacity: event?.capacity ?? null,
