@@ -49,14 +49,17 @@ test('a venue whose door is marked is published in one tap', async () => {
   expect((await owner.getVenue({ id })).published).toBe(true);
 });
 
-test("a host who follows a link to an editor is told that it is the owner's", async () => {
-  const { owner, id } = await aVenueWithADish();
-  const host = await aPerson(server);
-  await owner.inviteStaff({ id, email: host.email });
-  await openApp(server, { as: host, path: 'manage/tables' });
-  await see("Only the venue's owner can change this");
-  expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
-});
+test.each(['manage/tables', 'manage/events/edit', 'manage/rewards/edit'])(
+  "a host who follows a link to %s is told that it is the owner's",
+  async (path) => {
+    const { owner, id } = await aVenueWithADish();
+    const host = await aPerson(server);
+    await owner.inviteStaff({ id, email: host.email });
+    await openApp(server, { as: host, path });
+    await see("Only the venue's owner can change this");
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
+  },
+);
 
 test.each([
   ['23:00', '00:30', 30, ['23:00', '23:30', '00:00', '00:30']],

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/shell/CrashBoundary';
 import { SignInPrompt } from '../components/shell/SignInPrompt';
-import { Screen } from '../components/ui';
+import { EmptyState, Screen } from '../components/ui';
+import { useManagedVenue } from '../hooks/useManagedVenue';
 import { useSignedIn } from '../hooks/useMe';
 import { routes } from './routes';
 import { StaffGate } from './StaffGate';
@@ -26,9 +28,31 @@ function SignedInGate({ children }: { children: ReactNode }) {
   );
 }
 
+/** A host who follows a link here is told why, and not shown a form that the server would refuse. */
+function OwnerGate({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  if (useManagedVenue().role === 'owner') return children;
+  return (
+    <Screen scroll>
+      <EmptyState icon="lock-closed" title={t('venues.ownerOnly')} />
+    </Screen>
+  );
+}
+
+/** Outermost first. */
+const gates = {
+  anyone: [],
+  signedIn: [SignedInGate],
+  staff: [SignedInGate, StaffGate],
+  owner: [SignedInGate, StaffGate, OwnerGate],
+};
+
 /** The layout of every screen: it applies the route's `access`, and contains a crash. */
 export function gateRoute({ route, children }: { route: { name: string }; children: ReactNode }) {
   const { access } = routes[route.name as ScreenName];
-  const screen = access === 'staff' ? <StaffGate>{children}</StaffGate> : children;
-  return <CrashBoundary>{access ? <SignedInGate>{screen}</SignedInGate> : screen}</CrashBoundary>;
+  const screen = gates[access ?? 'anyone'].reduceRight(
+    (inner, Gate) => <Gate>{inner}</Gate>,
+    children,
+  );
+  return <CrashBoundary>{screen}</CrashBoundary>;
 }

@@ -24,5 +24,5 @@ export const accountRoutes: RouteTable<AccountParams> = {
   BlockedAuthors: { path: 'account/blocked', component: BlockedAuthorsScreen, access: 'signedIn' },
   ReviewForm: { path: 'venues/:venueId/review', component: ReviewFormScreen, access: 'signedIn' },
   ManageReviews: { path: 'manage/reviews', component: ManageReviewsScreen, access: 'staff' },
-  ReviewReply: { path: 'manage/reviews/:id', component: ReviewReplyScreen, access: 'staff' },
+  ReviewReply: { path: 'manage/reviews/:id', component: ReviewReplyScreen, access: 'owner' },
 };

@@ -17,6 +17,6 @@ export const eventsRoutes: RouteTable<EventsParams> = {
   Events: { path: 'events', component: EventsScreen },
   Event: { path: 'events/:id', component: EventScreen },
   ManageEvents: { path: 'manage/events', component: ManageEventsScreen, access: 'staff' },
-  EventEditor: { path: 'manage/events/edit', component: EventEditorScreen, access: 'staff' },
+  EventEditor: { path: 'manage/events/edit', component: EventEditorScreen, access: 'owner' },
   DoorList: { path: 'manage/events/:eventId/door', component: DoorListScreen, access: 'staff' },
 };

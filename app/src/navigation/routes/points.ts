@@ -1,4 +1,3 @@
-import { ownerOnly } from '../../components/points/OwnerOnly';
 import { ChallengesScreen } from '../../screens/points/ChallengesScreen';
 import { CheckInScreen } from '../../screens/points/CheckInScreen';
 import { ConfirmCodeScreen } from '../../screens/points/ConfirmCodeScreen';
@@ -41,23 +40,11 @@ export const pointsRoutes: RouteTable<PointsParams> = {
   EventQr: { path: 'manage/events/:eventId/qr', component: EventQrScreen, access: 'staff' },
   ManageChallenges: {
     path: 'manage/challenges',
-    component: ownerOnly(ManageChallengesScreen),
-    access: 'staff',
+    component: ManageChallengesScreen,
+    access: 'owner',
   },
-  NewChallenge: {
-    path: 'manage/challenges/new',
-    component: ownerOnly(NewChallengeScreen),
-    access: 'staff',
-  },
-  ManageRewards: {
-    path: 'manage/rewards',
-    component: ownerOnly(ManageRewardsScreen),
-    access: 'staff',
-  },
-  RewardEditor: {
-    path: 'manage/rewards/edit',
-    component: ownerOnly(RewardEditorScreen),
-    access: 'staff',
-  },
+  NewChallenge: { path: 'manage/challenges/new', component: NewChallengeScreen, access: 'owner' },
+  ManageRewards: { path: 'manage/rewards', component: ManageRewardsScreen, access: 'owner' },
+  RewardEditor: { path: 'manage/rewards/edit', component: RewardEditorScreen, access: 'owner' },
   ConfirmCode: { path: 'manage/confirm-code', component: ConfirmCodeScreen, access: 'staff' },
 };

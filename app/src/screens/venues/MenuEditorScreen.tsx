@@ -14,16 +14,11 @@ import {
 } from '../../components/ui';
 import { ItemLine } from '../../components/venues/menu/ItemLine';
 import { menuLines, type MenuLine, type Sorting } from '../../components/venues/menu/menuLines';
+import { MenuLoader } from '../../components/venues/menu/MenuLoader';
 import { SectionLine } from '../../components/venues/menu/SectionLine';
-import { OwnMenu } from '../../components/venues/OwnerView';
 
 export function MenuEditorScreen() {
-  const { t } = useTranslation();
-  return (
-    <OwnMenu title={t('venues.menu.title')}>
-      {(sections) => <MenuOutline sections={sections} />}
-    </OwnMenu>
-  );
+  return <MenuLoader>{(sections) => <MenuOutline sections={sections} />}</MenuLoader>;
 }
 
 function MenuOutline({ sections }: { sections: MenuSection[] }) {

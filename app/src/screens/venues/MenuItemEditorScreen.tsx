@@ -10,9 +10,8 @@ import {
   PhotoField,
   useSubmitForm,
 } from '../../components/form';
-import { NotFoundState } from '../../components/shell/NotFoundState';
-import { Button, Chip, ChipField, Panel, Screen, SwitchRow } from '../../components/ui';
-import { OwnMenu } from '../../components/venues/OwnerView';
+import { Button, Chip, ChipField, Panel, SwitchRow } from '../../components/ui';
+import { MenuLoader } from '../../components/venues/menu/MenuLoader';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -20,25 +19,23 @@ import {
   useDeleteMenuItemMutation,
   useUpdateMenuItemMutation,
 } from '../../services/api/venues';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
 
 const schema = endpoints.createMenuItem.input.omit({ order: true }).extend({ sectionId: field.id });
 
 export function MenuItemEditorScreen({ route: { params } }: ScreenProps<'MenuItemEditor'>) {
-  const { t } = useTranslation();
   return (
-    <OwnMenu title={t('venues.menu.title')}>
+    <MenuLoader>
       {(sections) => {
         const item = sections.flatMap(({ items }) => items).find(({ id }) => id === params?.id);
         const sectionId = item?.sectionId ?? params?.sectionId;
         return sectionId ? (
           <ItemForm sections={sections} sectionId={sectionId} item={item} />
         ) : (
-          <Screen scroll>
-            <NotFoundState />
-          </Screen>
+          <NotFoundScreen />
         );
       }}
-    </OwnMenu>
+    </MenuLoader>
   );
 }
 

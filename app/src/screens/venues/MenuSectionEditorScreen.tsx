@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { Button, Chip, ChipField } from '../../components/ui';
-import { OwnMenu } from '../../components/venues/OwnerView';
+import { MenuLoader } from '../../components/venues/menu/MenuLoader';
 import { useAction } from '../../hooks/useAction';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,16 +16,15 @@ import {
 const usualSections = ['snacks', 'starters', 'mains', 'cocktails', 'drinks', 'desserts'] as const;
 
 export function MenuSectionEditorScreen({ route }: ScreenProps<'MenuSectionEditor'>) {
-  const { t } = useTranslation();
   return (
-    <OwnMenu title={t('venues.menu.title')}>
+    <MenuLoader>
       {(sections) => (
         <SectionForm
           sections={sections}
           section={sections.find(({ id }) => id === route.params?.id)}
         />
       )}
-    </OwnMenu>
+    </MenuLoader>
   );
 }
 

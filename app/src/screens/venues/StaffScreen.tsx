@@ -1,10 +1,9 @@
 import { limits, type StaffMember } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { usePullToRefresh } from '../../components/query';
+import { QueryView, usePullToRefresh } from '../../components/query';
 import { Avatar, IconButton, Notice, Panel, PanelRow, Screen } from '../../components/ui';
 import { InviteForm } from '../../components/venues/InviteForm';
-import { OwnerView } from '../../components/venues/OwnerView';
-import { useRemoval } from '../../components/venues/useRemoval';
+import { useAction } from '../../hooks/useAction';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useListStaffQuery, useRemoveStaffMutation } from '../../services/api/venues';
 
@@ -15,7 +14,7 @@ export function StaffScreen() {
   const title = t('venues.staff.title');
 
   return (
-    <OwnerView title={title} query={query}>
+    <QueryView query={query} screen={{ title }}>
       {({ items: hosts }) => (
         <Screen scroll title={title} {...pullToRefresh}>
           <Notice
@@ -33,7 +32,7 @@ export function StaffScreen() {
           <InviteForm />
         </Screen>
       )}
-    </OwnerView>
+    </QueryView>
   );
 }
 
@@ -41,14 +40,14 @@ function HostRow({ host }: { host: StaffMember }) {
   const { t } = useTranslation();
   const [removeStaff] = useRemoveStaffMutation();
   const name = host.name || host.emailHint;
-  const removal = useRemoval(
-    {
+  const removal = useAction(() => removeStaff({ id: host.id }).unwrap(), {
+    confirm: {
       title: t('venues.staff.removeQuestion', { name }),
       message: t('venues.staff.removeHint'),
       confirmTitle: t('common.remove'),
+      variant: 'danger',
     },
-    () => removeStaff({ id: host.id }).unwrap(),
-  );
+  });
 
   return (
     <PanelRow

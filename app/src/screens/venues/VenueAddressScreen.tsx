@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PlaceFields } from '../../components/addresses/PlaceFields';
 import { FormScreen } from '../../components/form';
 import { Panel, PanelRow } from '../../components/ui';
-import { OwnVenue } from '../../components/venues/OwnerView';
 import { useVenueForm } from '../../components/venues/useVenueForm';
+import { VenueLoader } from '../../components/venues/VenueLoader';
 import { zoneChoices } from '../../components/venues/zoneChoices';
 
 const schema = endpoints.createVenue.input.pick({
@@ -24,9 +24,9 @@ const schema = endpoints.createVenue.input.pick({
 export function VenueAddressScreen() {
   const { t } = useTranslation();
   return (
-    <OwnVenue title={t('venues.address.title')}>
+    <VenueLoader title={t('venues.address.title')}>
       {(venue) => <AddressForm venue={venue} />}
-    </OwnVenue>
+    </VenueLoader>
   );
 }
 

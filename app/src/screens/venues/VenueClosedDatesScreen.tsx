@@ -11,8 +11,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form';
 import { Button, EmptyState, IconButton, Panel, PanelRow } from '../../components/ui';
-import { OwnVenue } from '../../components/venues/OwnerView';
 import { useVenueForm } from '../../components/venues/useVenueForm';
+import { VenueLoader } from '../../components/venues/VenueLoader';
 import { useDevice } from '../../services/device';
 import { formatDate } from '../../utils/format';
 
@@ -21,9 +21,9 @@ const schema = endpoints.createVenue.input.pick({ closedDates: true }).required(
 export function VenueClosedDatesScreen() {
   const { t } = useTranslation();
   return (
-    <OwnVenue title={t('venues.closed.title')}>
+    <VenueLoader title={t('venues.closed.title')}>
       {(venue) => <ClosedDatesForm venue={venue} />}
-    </OwnVenue>
+    </VenueLoader>
   );
 }
 

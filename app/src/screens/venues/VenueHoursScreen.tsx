@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form';
 import { Notice, Panel, PanelRow } from '../../components/ui';
 import { DayHoursSheet } from '../../components/venues/DayHoursSheet';
-import { OwnVenue } from '../../components/venues/OwnerView';
 import { rangeOf, spanAround } from '../../components/venues/slotRange';
 import { useVenueForm } from '../../components/venues/useVenueForm';
+import { VenueLoader } from '../../components/venues/VenueLoader';
 
 const schema = endpoints.createVenue.input.pick({ hours: true }).required();
 
 export function VenueHoursScreen() {
   const { t } = useTranslation();
   return (
-    <OwnVenue title={t('venues.hours.title')}>{(venue) => <HoursForm venue={venue} />}</OwnVenue>
+    <VenueLoader title={t('venues.hours.title')}>
+      {(venue) => <HoursForm venue={venue} />}
+    </VenueLoader>
   );
 }
 

@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddPhotoTile, FormScreen } from '../../components/form';
 import { EmptyState, FieldNote } from '../../components/ui';
-import { OwnVenue } from '../../components/venues/OwnerView';
 import { PhotoGrid } from '../../components/venues/PhotoGrid';
 import { useVenueForm } from '../../components/venues/useVenueForm';
+import { VenueLoader } from '../../components/venues/VenueLoader';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 
 const schema = endpoints.createVenue.input.pick({ photos: true }).required();
@@ -13,7 +13,9 @@ const schema = endpoints.createVenue.input.pick({ photos: true }).required();
 export function VenuePhotosScreen() {
   const { t } = useTranslation();
   return (
-    <OwnVenue title={t('venues.photos.title')}>{(venue) => <PhotosForm venue={venue} />}</OwnVenue>
+    <VenueLoader title={t('venues.photos.title')}>
+      {(venue) => <PhotosForm venue={venue} />}
+    </VenueLoader>
   );
 }
 

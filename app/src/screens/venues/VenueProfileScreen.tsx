@@ -3,8 +3,8 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormTextField } from '../../components/form';
 import { CategoryPicker } from '../../components/venues/CategoryPicker';
-import { OwnVenue } from '../../components/venues/OwnerView';
 import { useVenueForm } from '../../components/venues/useVenueForm';
+import { VenueLoader } from '../../components/venues/VenueLoader';
 
 const schema = endpoints.createVenue.input.pick({
   name: true,
@@ -16,9 +16,9 @@ const schema = endpoints.createVenue.input.pick({
 export function VenueProfileScreen() {
   const { t } = useTranslation();
   return (
-    <OwnVenue title={t('venues.profile.title')}>
+    <VenueLoader title={t('venues.profile.title')}>
       {(venue) => <ProfileForm venue={venue} />}
-    </OwnVenue>
+    </VenueLoader>
   );
 }
 

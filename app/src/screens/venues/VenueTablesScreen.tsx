@@ -3,10 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form';
 import { Notice, Panel, StepperRow, SwitchRow } from '../../components/ui';
-import { OwnVenue } from '../../components/venues/OwnerView';
 import { mostSlotsInADay } from '../../components/venues/slotRange';
 import { SlotsField } from '../../components/venues/SlotsField';
 import { useVenueForm } from '../../components/venues/useVenueForm';
+import { VenueLoader } from '../../components/venues/VenueLoader';
 
 const SMALL_PARTY = 4;
 
@@ -20,7 +20,9 @@ const schema = endpoints.createVenue.input.pick({
 export function VenueTablesScreen() {
   const { t } = useTranslation();
   return (
-    <OwnVenue title={t('venues.tables.title')}>{(venue) => <TablesForm venue={venue} />}</OwnVenue>
+    <VenueLoader title={t('venues.tables.title')}>
+      {(venue) => <TablesForm venue={venue} />}
+    </VenueLoader>
   );
 }
 
