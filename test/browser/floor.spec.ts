@@ -60,6 +60,25 @@ test('the reasons for a declined request and a table called off reach their gues
   });
 });
 
+test("a no-show marked in the day book counts in the week's figures at once", async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, bookApproved } = await aHouse(server);
+  await bookApproved();
+  server.clock.set('2027-03-05T20:45-03:00');
+  const page = await openPhone({ as: owner, path: 'manage' });
+  const chart = page.getByRole('img', { name: /^No-shows/ });
+  await page.getByRole('radio', { name: 'No-shows' }).click();
+  await expect(chart).toHaveAccessibleName(/: 0$/);
+
+  await tab(page, 'Day book').click();
+  await button(page, /^Ana Souza, 2 people/).click();
+  await button(page.getByRole('dialog'), /no-show/i).click();
+  await tab(page, 'Tonight').click();
+  await expect(chart).toHaveAccessibleName(/: 1$/);
+});
+
 test('the day book marks an arrival, undoes it, and closes a slot or the rest of the night', async ({
   server,
   openPhone,

@@ -6,6 +6,7 @@ import { FormTextField, SubmitButton, useSubmitForm } from '../form';
 import { Chip, ChipField, Sheet, useToast } from '../ui';
 
 const schema = endpoints.createReport.input.pick({ reason: true, details: true });
+const blank = { reason: undefined, details: '' };
 
 interface Props {
   open: boolean;
@@ -21,10 +22,11 @@ export function ReportSheet({ open, onClose, target, targetId }: Props) {
   const [createReport] = useCreateReportMutation();
   const form = useSubmitForm({
     schema,
-    defaultValues: { details: '' },
+    defaultValues: blank,
     askBeforeLeaving: false,
     send: (values) => createReport({ target, targetId, ...values }).unwrap(),
     onSaved() {
+      form.reset(blank);
       onClose();
       toast.success(t('account.report.done'));
     },

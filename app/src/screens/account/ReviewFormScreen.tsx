@@ -1,3 +1,4 @@
+import type { Venue } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/query';
 import { ReviewForm } from '../../components/reviews/ReviewForm';
@@ -6,12 +7,15 @@ import { openTab } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetVenueQuery } from '../../services/api/venues';
 
+const mayReview = ({ myReview, hasCheckedIn, role }: Venue) =>
+  !!myReview || (hasCheckedIn && !role);
+
 export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>) {
   const { t } = useTranslation();
   const query = useGetVenueQuery({ id: route.params.venueId });
   const title = t('account.reviewForm.title');
   // The copy on the phone may date from before the check-in.
-  const mayBeStale = query.isFetching && !query.currentData?.hasCheckedIn;
+  const mayBeStale = query.isFetching && query.currentData && !mayReview(query.currentData);
 
   return (
     <QueryView
@@ -19,7 +23,7 @@ export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>) {
       screen={{ title }}
     >
       {(venue) =>
-        venue.myReview || (venue.hasCheckedIn && !venue.role) ? (
+        mayReview(venue) ? (
           <ReviewForm venue={venue} />
         ) : (
           <Screen scroll title={title} subtitle={venue.name}>

@@ -19,7 +19,10 @@ export const {
       tags: ['tonight', 'events'],
       keepOffline: true,
     }),
-    listWeekFigures: read(build, endpoints.listWeekFigures, { tags: [], keepOffline: true }),
+    listWeekFigures: read(build, endpoints.listWeekFigures, {
+      tags: ['tonight'],
+      keepOffline: true,
+    }),
     listBookings: pagedRead(build, endpoints.listBookings, book),
     getDayBook: read(build, endpoints.getDayBook, book),
     createBooking: write(build, endpoints.createBooking, changesBook),

@@ -77,7 +77,10 @@ function useRewards(id: string, shown: boolean) {
       />
     ),
   });
-  const data = list.data.map((reward): TabItem => ({ id: reward.id, kind: 'reward', reward }));
+  // An owner is also sent the paused ones, but here sees the page as a guest does.
+  const data = list.data
+    .filter(({ active }) => active)
+    .map((reward): TabItem => ({ id: reward.id, kind: 'reward', reward }));
   if (challenges.length > 0 && query.currentData && !query.hasNextPage)
     data.push(
       { id: 'challenges', kind: 'heading', title: t('discover.venue.challenges') },
