@@ -1,6 +1,7 @@
 import type { Category } from '@partiu/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useNow } from '../../hooks/useNow';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
@@ -16,18 +17,14 @@ export function useVenueSearch() {
   const area = useOrigin();
   const now = useNow();
   const [typed, setTyped] = useState('');
-  const [settled, setSettled] = useState('');
+  const [settled] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const [category, setCategory] = useState<Category>();
   const [filters, setFilters] = useState<Filters>({});
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
   const { origin, radius } = area;
   const { table, ...others } = filters;
-  const wanted = { q: settled || undefined, category, ...others, ...table };
+  // Emptying the field needs no pause.
+  const wanted = { q: (typed && settled) || undefined, category, ...others, ...table };
   const query = useSearchVenuesInfiniteQuery(
     origin ? { lat: origin.lat, lng: origin.lng, radius, ...wanted } : skipToken,
   );
@@ -52,7 +49,6 @@ export function useVenueSearch() {
     localNow: query.data?.pages[0]?.localNow ?? phoneLocalNow(now),
     clear() {
       setTyped('');
-      setSettled('');
       setCategory(undefined);
       setFilters({});
     },
