@@ -5,20 +5,8 @@ import { useMe } from '../../hooks/useMe';
 import { useUpdateMeMutation } from '../../services/api/session';
 import { useAppDispatch } from '../../store/hooks';
 import { addressChosen } from '../../store/origin';
-import { useConfirm, useToast } from '../ui';
-
-/** Asks whether distances may be measured from the middle of a city. */
-export function useAcceptCityCentre() {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
-  return (city: string) =>
-    confirm({
-      title: t('addresses.cityOnly.title', { city }),
-      message: t('addresses.cityOnly.message'),
-      confirmTitle: t('addresses.cityOnly.accept'),
-      cancelTitle: t('addresses.cityOnly.decline'),
-    });
-}
+import { useAcceptCityCentre } from '../location/useAcceptCityCentre';
+import { useToast } from '../ui';
 
 /** Makes an address the one that distances are measured from. */
 export function useActivateAddress(onActive?: () => void) {

@@ -11,9 +11,9 @@ import {
 import { useAppDispatch } from '../../store/hooks';
 import { addressChosen } from '../../store/origin';
 import { useSubmitForm } from '../form';
+import { blankPlace } from '../form/place/placeValues';
+import { useAcceptCityCentre } from '../location/useAcceptCityCentre';
 import { useToast } from '../ui';
-import { blankPlace } from './placeValues';
-import { useAcceptCityCentre } from './useActivateAddress';
 
 /** A new address becomes the active one, and an edited one stays so, as far as its position allows. */
 export function useAddressForm(editing?: Address) {

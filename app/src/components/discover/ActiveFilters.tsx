@@ -1,9 +1,9 @@
 import { serviceDayOf } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../utils/format';
+import { crowdLooks } from '../crowd/crowdLooks';
 import { Chip, ChipRow, type IconName } from '../ui';
 import type { Filters } from './filters';
-import { crowdLooks } from './looks';
 import type { VenueSearch } from './useVenueSearch';
 
 /** The sheet's choices stay in sight once it closes, and a tap drops each. */

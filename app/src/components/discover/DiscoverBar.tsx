@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '../../hooks/useMe';
 import { layout, space } from '../../utils/theme';
-import { OriginSelector } from '../addresses/OriginSelector';
+import { OriginSelector } from '../location/OriginSelector';
 import { Bell } from '../notifications/Bell';
 import { Avatar, Logo, Row, ScreenBanner, ScrollFrost, Touchable } from '../ui';
 

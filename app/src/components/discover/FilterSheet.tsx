@@ -1,9 +1,9 @@
 import { crowdLevels } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
+import { crowdLooks } from '../crowd/crowdLooks';
+import { RadiusChips } from '../location/RadiusChips';
 import { Button, Chip, ChipRow, Divider, Row, Sheet, Stack, SwitchRow, Text } from '../ui';
 import { usualTable, type Filters } from './filters';
-import { crowdLooks } from './looks';
-import { RadiusChips } from './RadiusChips';
 import { TableFields } from './TableFields';
 import type { VenueSearch } from './useVenueSearch';
 

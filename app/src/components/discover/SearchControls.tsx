@@ -2,11 +2,11 @@ import { categories, limits } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { categoryIcons } from '../../utils/categoryIcons';
+import { RadiusChips } from '../location/RadiusChips';
 import { Chip, ChipRow, IconButton, Row, SearchField, Stack, Text } from '../ui';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
-import { categoryIcons } from './looks';
-import { RadiusChips } from './RadiusChips';
 import type { VenueSearch } from './useVenueSearch';
 
 /** On a shorter screen the list's heading would push the first venue out of sight. */

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Origin } from '../../hooks/useOrigin';
+import { categoryIcons } from '../../utils/categoryIcons';
 import { formatNumber } from '../../utils/format';
 import { photoUri } from '../../utils/photoUri';
+import { CrowdBadge } from '../crowd/CrowdBadge';
+import { useCrowd } from '../crowd/useCrowd';
 import { Icon, PhotoCard, Row, Text, useTheme } from '../ui';
-import { CrowdBadge } from './CrowdBadge';
-import { categoryIcons } from './looks';
-import { useCrowd } from './useCrowd';
 import { distanceText, kindAndDistrict } from './venueText';
 
 const SHORT_SCREEN = 600;

@@ -1,7 +1,7 @@
 import type { EventDetail } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RouteSheet } from '../discover/RouteSheet';
+import { RouteSheet } from '../location/RouteSheet';
 import { Avatar, Button, Panel, PanelRow, Text } from '../ui';
 import { entryPrice } from './eventText';
 

@@ -2,7 +2,7 @@ import { canCancel, isStillOn, type Reservation } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RouteSheet } from '../discover/RouteSheet';
+import { RouteSheet } from '../location/RouteSheet';
 import { OfflineNote } from '../shell/OfflineNote';
 import { Button, Stack } from '../ui';
 import { CancelButton } from './CancelButton';

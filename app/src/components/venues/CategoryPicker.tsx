@@ -1,6 +1,6 @@
 import { categories, type Category } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { categoryIcons } from '../discover/looks';
+import { categoryIcons } from '../../utils/categoryIcons';
 import { Chip, ChipField } from '../ui';
 
 interface Props {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useUpdateVenueMutation } from '../../services/api/venues';
-import { PositionPanel } from '../addresses/PositionPanel';
+import { PositionPanel } from '../form/place/PositionPanel';
 import { OfflineNote } from '../shell/OfflineNote';
 import { Button, Sheet, useCelebration } from '../ui';
 

@@ -1,8 +1,8 @@
 import type { Venue } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { categoryIcons } from '../../utils/categoryIcons';
 import { photoUri } from '../../utils/photoUri';
-import { categoryIcons } from '../discover/looks';
 import { Badge, Icon, PhotoCard, Row, Text } from '../ui';
 
 const stateLooks = {

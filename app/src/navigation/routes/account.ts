@@ -1,10 +1,10 @@
 import { AccountScreen } from '../../screens/account/AccountScreen';
 import { BlockedAuthorsScreen } from '../../screens/account/BlockedAuthorsScreen';
 import { EditProfileScreen } from '../../screens/account/EditProfileScreen';
-import { ManageReviewsScreen } from '../../screens/account/ManageReviewsScreen';
 import { NotificationsScreen } from '../../screens/account/NotificationsScreen';
-import { ReviewFormScreen } from '../../screens/account/ReviewFormScreen';
-import { ReviewReplyScreen } from '../../screens/account/ReviewReplyScreen';
+import { ManageReviewsScreen } from '../../screens/reviews/ManageReviewsScreen';
+import { ReviewFormScreen } from '../../screens/reviews/ReviewFormScreen';
+import { ReviewReplyScreen } from '../../screens/reviews/ReviewReplyScreen';
 import type { RouteTable } from '../routeTable';
 
 export type AccountParams = {

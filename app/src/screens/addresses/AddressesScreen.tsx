@@ -1,8 +1,8 @@
 import { type Address, addressLine, limits } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { AddressRow } from '../../components/addresses/AddressRow';
-import { DeviceRow } from '../../components/addresses/DeviceRow';
 import { useActivateAddress } from '../../components/addresses/useActivateAddress';
+import { DeviceRow } from '../../components/location/DeviceRow';
 import { QueryView, usePullToRefresh } from '../../components/query';
 import { Button, EmptyState, Panel, Screen, useToast } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';

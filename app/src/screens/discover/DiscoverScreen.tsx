@@ -4,7 +4,6 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { NoOrigin } from '../../components/addresses/NoOrigin';
 import { DiscoverBar } from '../../components/discover/DiscoverBar';
 import { FreeSlots } from '../../components/discover/FreeSlots';
 import { Greeting } from '../../components/discover/Greeting';
@@ -12,6 +11,7 @@ import { NoVenues, WidenButton } from '../../components/discover/NoVenues';
 import { SearchControls } from '../../components/discover/SearchControls';
 import { useVenueSearch } from '../../components/discover/useVenueSearch';
 import { VenueCard } from '../../components/discover/VenueCard';
+import { NoOrigin } from '../../components/location/NoOrigin';
 import { usePagedList } from '../../components/query';
 import {
   AnimatedList,

@@ -2,11 +2,11 @@ import { WIDE_KM, type EventSummary } from '@partiu/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { NoOrigin } from '../../components/addresses/NoOrigin';
-import { OriginSelector } from '../../components/addresses/OriginSelector';
-import { RadiusChips } from '../../components/discover/RadiusChips';
 import { EventCard } from '../../components/events/EventCard';
 import { dayHeading } from '../../components/events/eventText';
+import { NoOrigin } from '../../components/location/NoOrigin';
+import { OriginSelector } from '../../components/location/OriginSelector';
+import { RadiusChips } from '../../components/location/RadiusChips';
 import { usePagedList } from '../../components/query';
 import {
   EmptyState,

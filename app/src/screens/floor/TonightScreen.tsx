@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
+import { CrowdButtons } from '../../components/crowd/CrowdButtons';
 import { NightCard } from '../../components/floor/NightCard';
 import { RequestCard } from '../../components/floor/RequestCard';
 import { TonightsEvents } from '../../components/floor/TonightsEvents';
@@ -8,7 +9,6 @@ import { WeeksChart } from '../../components/floor/WeeksChart';
 import { Bell } from '../../components/notifications/Bell';
 import { QueryView, usePullToRefresh } from '../../components/query';
 import { IconButton, Notice, Screen, SectionHeader, Skeleton, Stack } from '../../components/ui';
-import { CrowdButtons } from '../../components/venues/CrowdButtons';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { openTab } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
+import { CrowdButtons } from '../../components/crowd/CrowdButtons';
 import { QueryView, usePullToRefresh } from '../../components/query';
 import { Notice, Panel, PanelRow, Screen, SkeletonList } from '../../components/ui';
-import { CrowdButtons } from '../../components/venues/CrowdButtons';
 import { LeaveStaffRow } from '../../components/venues/LeaveStaffRow';
 import { SetupGuide } from '../../components/venues/SetupGuide';
 import { UnpublishRow } from '../../components/venues/UnpublishRow';

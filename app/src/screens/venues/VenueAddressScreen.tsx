@@ -1,25 +1,17 @@
 import { endpoints, type Venue } from '@partiu/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PlaceFields } from '../../components/addresses/PlaceFields';
 import { FormScreen } from '../../components/form';
+import { PlaceFields } from '../../components/form/place/PlaceFields';
+import { placeSchema } from '../../components/form/place/placeValues';
 import { Panel, PanelRow } from '../../components/ui';
 import { useVenueForm } from '../../components/venues/useVenueForm';
 import { VenueLoader } from '../../components/venues/VenueLoader';
 import { zoneChoices } from '../../components/venues/zoneChoices';
 
-const schema = endpoints.createVenue.input.pick({
-  cep: true,
-  street: true,
-  number: true,
-  district: true,
-  city: true,
-  state: true,
-  lat: true,
-  lng: true,
-  precision: true,
-  timeZone: true,
-});
+const schema = endpoints.createVenue.input
+  .pick({ cep: true, precision: true, timeZone: true })
+  .extend(placeSchema.shape);
 
 export function VenueAddressScreen() {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
+import { categoryIcons } from '../../../utils/categoryIcons';
 import { photoUri } from '../../../utils/photoUri';
 import { motion } from '../../../utils/theme';
 import { makeStyles, Photo } from '../../ui';
-import { categoryIcons } from '../looks';
 
 // The package ships as TypeScript that fails under React 19's types, and an import would compile it.
 // eslint-disable-next-line @typescript-eslint/no-require-imports

@@ -2,8 +2,8 @@ import type { VenueSummary } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { useOrigin } from '../../../hooks/useOrigin';
 import { formatNumber } from '../../../utils/format';
+import { useCrowd } from '../../crowd/useCrowd';
 import { FigureRow, useTheme } from '../../ui';
-import { useCrowd } from '../useCrowd';
 import { distanceText } from '../venueText';
 
 export function VenueFigures({ venue }: { venue: VenueSummary }) {

@@ -1,7 +1,7 @@
 import { addressLine, type EventDetail, type Venue } from '@partiu/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PlaceFields } from '../../addresses/PlaceFields';
+import { PlaceFields } from '../../form/place/PlaceFields';
 import { Button, Panel, Stack, SwitchRow, Text } from '../../ui';
 import type { EventForm } from './useEventForm';
 

@@ -14,8 +14,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { i18n } from '../../../i18n';
 import { useCreateEventMutation, useUpdateEventMutation } from '../../../services/api/events';
-import { blankPlace, type PlaceValues } from '../../addresses/placeValues';
 import { useSubmitForm } from '../../form';
+import { blankPlace, placeSchema, type PlaceValues } from '../../form/place/placeValues';
 import { useToast } from '../../ui';
 import { counted } from '../eventText';
 
@@ -26,16 +26,7 @@ const actsIn = (lineup: string) => lineup.split('\n').filter((act) => act.trim()
 /** An event keeps its address as one line, so a `saved` one cannot go back into fields. */
 const place = z.discriminatedUnion('where', [
   z.object({ where: z.enum(['venue', 'saved']) }),
-  endpoints.createVenue.input
-    .pick({
-      street: true,
-      number: true,
-      district: true,
-      city: true,
-      state: true,
-      lat: true,
-      lng: true,
-    })
+  placeSchema
     .extend({ where: z.literal('typed') })
     .refine((typed) => lineOf(typed).length <= limits.addressLine, {
       path: ['street'],

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useGetVenueQuery, useUpdateVenueMutation } from '../../services/api/venues';
-import { crowdLooks } from '../discover/looks';
-import { useCrowd } from '../discover/useCrowd';
 import { Card, haptics, Icon, makeStyles, Row, Text, Touchable, useTheme } from '../ui';
+import { crowdLooks } from './crowdLooks';
+import { useCrowd } from './useCrowd';
 
 /** Sets the managed venue's crowd level. Tapping the present level says that it still holds. */
 export function CrowdButtons() {

@@ -1,7 +1,7 @@
 import { crowdAgeMinutes, type VenueSummary } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
-import { crowdLooks } from './looks';
+import { crowdLooks } from './crowdLooks';
 
 export type CrowdReport = Pick<VenueSummary, 'crowd' | 'crowdUpdatedAt'>;
 

@@ -1,4 +1,4 @@
-import type { Precision } from '@partiu/contract';
+import { endpoints, type Precision } from '@partiu/contract';
 import type { UseFormReturn } from 'react-hook-form';
 
 /** The values that `PlaceFields` keeps in its form. */
@@ -14,6 +14,17 @@ export interface PlaceValues {
   /** A position that comes without one counts as exact. */
   precision?: Precision | null;
 }
+
+/** What makes an address and its position complete, for a venue and for an event elsewhere. */
+export const placeSchema = endpoints.createVenue.input.pick({
+  street: true,
+  number: true,
+  district: true,
+  city: true,
+  state: true,
+  lat: true,
+  lng: true,
+});
 
 export type PlaceForm = UseFormReturn<PlaceValues>;
 

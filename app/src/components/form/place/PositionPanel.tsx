@@ -1,10 +1,10 @@
 import { isApproximate, type Position, type Precision } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { useOpenOutside } from '../../hooks/useOpenOutside';
-import { mapPinLink } from '../../utils/outsideLinks';
-import { Button, FieldNote, Notice, Panel } from '../ui';
+import { useOpenOutside } from '../../../hooks/useOpenOutside';
+import { mapPinLink } from '../../../utils/outsideLinks';
+import { useLocate } from '../../location/useLocate';
+import { Button, FieldNote, Notice, Panel } from '../../ui';
 import { PastedCoordinates } from './PastedCoordinates';
-import { useLocate } from './useLocate';
 
 interface Props {
   /** Guests are routed to a `door`, so only a marked spot is good enough for one. */

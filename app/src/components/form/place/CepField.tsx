@@ -1,9 +1,9 @@
 import { maskCep } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { space } from '../../utils/theme';
-import { Icon, Notice, Stack, TextField, type TextFieldProps, useTheme } from '../ui';
-import { type FoundCep, useCepLookup } from './useCepLookup';
+import { space } from '../../../utils/theme';
+import { Icon, Notice, Stack, TextField, type TextFieldProps, useTheme } from '../../ui';
+import { useCepLookup, type FoundCep } from './useCepLookup';
 
 interface Props extends Omit<TextFieldProps, 'label'> {
   value: string;

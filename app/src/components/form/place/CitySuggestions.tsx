@@ -1,7 +1,7 @@
 import { limits } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { useSuggestCitiesQuery } from '../../services/api/addresses';
-import { Chip, ChipRow } from '../ui';
+import { useSuggestCitiesQuery } from '../../../services/api/addresses';
+import { Chip, ChipRow } from '../../ui';
 
 interface Props {
   typed: string;

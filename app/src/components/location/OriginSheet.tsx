@@ -7,13 +7,14 @@ import { useOrigin } from '../../hooks/useOrigin';
 import { useListAddressesQuery } from '../../services/api/addresses';
 import { useAppDispatch } from '../../store/hooks';
 import { cepChosen } from '../../store/origin';
+import { CepField } from '../form/place/CepField';
+import type { FoundCep } from '../form/place/useCepLookup';
 import { QueryView } from '../query';
 import { Button, Panel, PanelRow, Sheet, SkeletonList } from '../ui';
-import { CepField } from './CepField';
+import { labelIcon } from '../addresses/labels';
+import { useActivateAddress } from '../addresses/useActivateAddress';
 import { DeviceRow } from './DeviceRow';
-import { labelIcon } from './labels';
-import { useAcceptCityCentre, useActivateAddress } from './useActivateAddress';
-import type { FoundCep } from './useCepLookup';
+import { useAcceptCityCentre } from './useAcceptCityCentre';
 
 export function OriginSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
   const { t } = useTranslation();

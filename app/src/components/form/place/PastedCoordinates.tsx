@@ -1,7 +1,7 @@
 import { parseCoordinates, type Position } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../ui';
+import { TextField } from '../../ui';
 
 export function PastedCoordinates({ onRead }: { onRead: (position: Position) => void }) {
   const { t } = useTranslation();

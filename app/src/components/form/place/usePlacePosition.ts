@@ -1,6 +1,6 @@
 import { endpoints, parseCep, type Position, type Precision } from '@partiu/contract';
 import { useEffect, useRef, useState } from 'react';
-import { useLazyGeocodeQuery } from '../../services/api/addresses';
+import { useLazyGeocodeQuery } from '../../../services/api/addresses';
 import type { PlaceForm } from './placeValues';
 
 const TYPING_PAUSE_MS = 400;

@@ -1,7 +1,7 @@
 import { type Answer, type Endpoints, parseCep } from '@partiu/contract';
 import { useRef, useState } from 'react';
-import { asFailure } from '../../services/api';
-import { useLazyLookUpCepQuery } from '../../services/api/addresses';
+import { asFailure } from '../../../services/api';
+import { useLazyLookUpCepQuery } from '../../../services/api/addresses';
 
 export type FoundCep = Answer<Endpoints['lookUpCep']>;
 
