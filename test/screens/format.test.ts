@@ -1,5 +1,6 @@
 import { i18n } from '@partiu/app/src/i18n';
-import { failureSentence, withSentences } from '@partiu/app/src/i18n/sentences';
+import { failureSentence } from '@partiu/app/src/i18n/failureSentence';
+import { withSentences } from '@partiu/app/src/i18n/withSentences';
 import {
   formatAge,
   formatCountdown,

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast, type Question } from '../components/ui';
-import { failureSentence } from '../i18n/sentences';
+import { failureSentence } from '../i18n/failureSentence';
 import { asFailure, type Failure } from '../services/api';
 import { useOnline } from './useOnline';
 import { useRequireSignIn } from './useRequireSignIn';

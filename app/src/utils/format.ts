@@ -60,6 +60,9 @@ export function formatDay(date: string, today: string) {
   return word ? i18n.t(`common.${word}`) : formatDate(date);
 }
 
+export const formatOpeningHours = ({ opens, closes }: { opens: string; closes: string }) =>
+  `${opens} – ${closes}`;
+
 function formatSpan(minutes: number) {
   if (minutes < 60) return i18n.t('common.minutes', { minutes });
   if (minutes < MINUTES_IN_DAY) return i18n.t('common.hours', { hours: Math.floor(minutes / 60) });

@@ -1,4 +1,6 @@
 import type { Position } from '@partiu/contract';
+import { currentLanguage } from '../i18n';
+import { serverUrl } from '../services/http';
 
 // Macapá is on the equator, where a latitude would otherwise print as `1e-7`.
 const degrees = (value: number) => value.toFixed(7).replace(/\.?0+$/, '');
@@ -21,3 +23,6 @@ export function whatsAppLink(phone: string) {
   const national = /^(?:55|0)?([1-9]{2}\d{8,9})$/.exec(digits)?.[1];
   return national && `https://wa.me/55${national}`;
 }
+
+export const legalPageLink = (page: 'terms' | 'privacy') =>
+  serverUrl(`/${page}?lang=${currentLanguage()}`);

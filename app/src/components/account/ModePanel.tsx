@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useVenueMode } from '../../hooks/useManagedVenue';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useVenueMode } from '../../hooks/useVenueMode';
 import { Panel, PanelRow } from '../ui';
 
 export function ModePanel() {

@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useOpenOutside } from '../../hooks/useOpenOutside';
-import { currentLanguage } from '../../i18n';
 import { useExportMeMutation } from '../../services/api/account';
 import { useDevice } from '../../services/device';
-import { serverUrl } from '../../services/http';
+import { legalPageLink } from '../../utils/outsideLinks';
 import { Panel, PanelRow } from '../ui';
 
 function ExportRow() {
@@ -33,8 +32,6 @@ export function PrivacyPanel({ me }: { me: User | null }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const openOutside = useOpenOutside();
-  const openPage = (page: string) =>
-    void openOutside(serverUrl(`/${page}?lang=${currentLanguage()}`));
   return (
     <Panel title={t('account.groups.privacy')}>
       {me && !me.suspended && (
@@ -50,13 +47,13 @@ export function PrivacyPanel({ me }: { me: User | null }) {
         icon="shield-checkmark"
         tone="neutral"
         title={t('account.privacy')}
-        onPress={() => openPage('privacy')}
+        onPress={() => openOutside(legalPageLink('privacy'))}
       />
       <PanelRow
         icon="document-text"
         tone="neutral"
         title={t('account.terms')}
-        onPress={() => openPage('terms')}
+        onPress={() => openOutside(legalPageLink('terms'))}
       />
     </Panel>
   );

@@ -1,8 +1,7 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { currentLanguage } from '../../i18n';
-import { serverUrl } from '../../services/http';
+import { useOpenOutside } from '../../hooks/useOpenOutside';
+import { legalPageLink } from '../../utils/outsideLinks';
 import { space } from '../../utils/theme';
 import { Card, FieldNote, Icon, Row, Text, Touchable } from '../ui';
 
@@ -16,6 +15,7 @@ interface Props {
 
 export function TermsConsent({ accepted, onChange, missing }: Props) {
   const { t } = useTranslation();
+  const openOutside = useOpenOutside();
   return (
     <Card gap="none" style={styles.card}>
       <Touchable
@@ -42,7 +42,7 @@ export function TermsConsent({ accepted, onChange, missing }: Props) {
               role="link"
               label={t(`auth.name.${page}`)}
               style={styles.link}
-              onPress={() => void openURL(serverUrl(`/${page}?lang=${currentLanguage()}`))}
+              onPress={() => openOutside(legalPageLink(page))}
             >
               <Text variant="captionStrong" tone="link">
                 {t(`auth.name.${page}`)}

@@ -19,13 +19,13 @@ export function statusesOf(event: EventSummary, now: Date): Status[] {
   return placesLeft(event) > 0 ? [] : ['full'];
 }
 
-export function StatusBadge({ status, size }: { status: Status; size?: 'sm' }) {
+export function EventStatusBadge({ status, size }: { status: Status; size?: 'sm' }) {
   const { t } = useTranslation();
   return <Badge title={t(`events.status.${status}`)} size={size} {...looks[status]} />;
 }
 
 export function EventBadges({ event, now, size }: { event: EventSummary; now: Date; size?: 'sm' }) {
   return statusesOf(event, now).map((status) => (
-    <StatusBadge key={status} status={status} size={size} />
+    <EventStatusBadge key={status} status={status} size={size} />
   ));
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatCountdown, formatDate, formatNumber } from '../../utils/format';
 import { Notice, Panel, PanelRow, Stack, Text } from '../ui';
-import { StatusBadge } from './EventBadges';
+import { EventStatusBadge } from './EventBadges';
 import { counted, eventTime, eventWhen, sentenceCase } from './eventText';
 
 interface Props {
@@ -23,7 +23,7 @@ export function EventHeading({ event, now, cancelReason }: Props) {
     <>
       <Stack gap="xs">
         {phase !== 'upcoming' ? (
-          <StatusBadge status={phase} />
+          <EventStatusBadge status={phase} />
         ) : (
           <Text variant="overline" tone="link">
             {eventWhen(event, now)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatCountdown } from '../../utils/format';
 import { Row, Text, Ticket } from '../ui';
-import { StatusBadge } from './EventBadges';
+import { EventStatusBadge } from './EventBadges';
 import { EventLine } from './EventLine';
 import { eventWhen } from './eventText';
 
@@ -31,7 +31,7 @@ export function ListTicket({ event }: { event: EventSummary }) {
       stub={
         <Row wrap justify="space-between">
           <Text variant="bodyStrong">{eventWhen(event, now)}</Text>
-          <StatusBadge status={status} />
+          <EventStatusBadge status={status} />
         </Row>
       }
     >

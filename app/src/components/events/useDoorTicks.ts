@@ -2,7 +2,7 @@ import type { DoorEntry } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/useOnline';
-import { failureSentence } from '../../i18n/sentences';
+import { failureSentence } from '../../i18n/failureSentence';
 import { showArrival, useSetDoorArrivalMutation } from '../../services/api/events';
 import { useAppDispatch } from '../../store/hooks';
 import { haptics, useToast } from '../ui';

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { failureSentence } from '../../i18n/sentences';
+import { failureSentence } from '../../i18n/failureSentence';
 import { OfflineNote } from '../shell/OfflineNote';
 import { Button, Notice, Stack } from '../ui';
 import type { Submission } from './useSubmitForm';

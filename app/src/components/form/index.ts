@@ -1,4 +1,5 @@
 export { AddPhotoTile } from './AddPhotoTile';
+export { changedFields } from './changedFields';
 export { ContactFields } from './ContactFields';
 export { DateTimeField } from './DateTimeField';
 export { DayPicker } from './DayPicker';

@@ -4,7 +4,7 @@ import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { withSentences } from '../../i18n/sentences';
+import { withSentences } from '../../i18n/withSentences';
 import type { Failure } from '../../services/api';
 
 interface Options<Input extends FieldValues, Output, Saved> {

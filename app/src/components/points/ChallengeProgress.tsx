@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, ProgressBar, Row, Stack, Text } from '../ui';
 import { ChallengeHeading } from './ChallengeHeading';
 import { describeEnd } from './challengeWords';
-import { formatPts } from './formatPoints';
+import { formatPointsShort } from './formatPoints';
 
 /** It draws no frame: put it in a Card. */
 export function ChallengeProgress({ challenge }: { challenge: Challenge }) {
@@ -31,7 +31,7 @@ export function ChallengeProgress({ challenge }: { challenge: Challenge }) {
               : t('points.challenges.progress', { done: count, target })}
             {!!end && <Text variant="caption" tone="quiet">{` · ${end}`}</Text>}
           </Text>
-          <Badge tone={tone} title={`+${formatPts(rewardPoints)}`} />
+          <Badge tone={tone} title={`+${formatPointsShort(rewardPoints)}`} />
         </Row>
       </Stack>
     </Stack>

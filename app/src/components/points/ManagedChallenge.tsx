@@ -6,7 +6,7 @@ import { useEndChallengeMutation } from '../../services/api/points';
 import { Badge, Button, Card, Divider, Row, Text, useToast } from '../ui';
 import { ChallengeHeading } from './ChallengeHeading';
 import { describeEnd } from './challengeWords';
-import { formatPts } from './formatPoints';
+import { formatPointsShort } from './formatPoints';
 
 export function ManagedChallenge({ challenge }: { challenge: Challenge }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function ManagedChallenge({ challenge }: { challenge: Challenge }) {
       <ChallengeHeading challenge={challenge} />
       <Divider />
       <Row wrap>
-        <Badge tone="points" title={`+${formatPts(rewardPoints)}`} />
+        <Badge tone="points" title={`+${formatPointsShort(rewardPoints)}`} />
         <Text variant="caption" tone="secondary" style={styles.end}>
           {describeEnd(challenge) ?? t('points.manageChallenges.noEnd')}
         </Text>

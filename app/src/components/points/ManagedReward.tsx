@@ -2,7 +2,7 @@ import type { Reward } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Icon, IconTile, Row, Stack, Text } from '../ui';
-import { formatPts, formatRewardLimits } from './formatPoints';
+import { formatPointsShort, formatRewardLimits } from './formatPoints';
 
 export function ManagedReward({ reward }: { reward: Reward }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function ManagedReward({ reward }: { reward: Reward }) {
         <Stack flex gap="xxs">
           <Text variant="bodyStrong">{title}</Text>
           <Row wrap>
-            <Badge size="sm" tone="points" title={formatPts(costPoints)} />
+            <Badge size="sm" tone="points" title={formatPointsShort(costPoints)} />
             {!active && <Badge size="sm" icon="pause" title={t('points.manageRewards.paused')} />}
             {stock === 0 ? (
               <Badge

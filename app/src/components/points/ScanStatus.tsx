@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { failureSentence } from '../../i18n/sentences';
+import { failureSentence } from '../../i18n/failureSentence';
 import { Notice, Stack } from '../ui';
 import type { Scan } from './useScan';
 

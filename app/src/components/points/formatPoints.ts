@@ -7,7 +7,8 @@ export const formatPoints = (count: number) =>
   i18n.t('points.amount', { count, amount: formatNumber(count) });
 
 /** `1.250 pts`, where there is no room for the word. */
-export const formatPts = (count: number) => i18n.t('points.short', { amount: formatNumber(count) });
+export const formatPointsShort = (count: number) =>
+  i18n.t('points.short', { amount: formatNumber(count) });
 
 /** `Restam 3 · 1 por pessoa`, or nothing for a reward with no limits. */
 export const formatRewardLimits = ({

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { failureSentence } from '../../i18n/sentences';
+import { failureSentence } from '../../i18n/failureSentence';
 import { asFailure } from '../../services/api';
 import { NotFoundState } from '../shell/NotFoundState';
 import { EmptyState } from '../ui';

@@ -2,7 +2,7 @@ import type { FlashListProps } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { failureSentence } from '../../i18n/sentences';
+import { failureSentence } from '../../i18n/failureSentence';
 import { space } from '../../utils/theme';
 import { List, Notice, useListPadding, useTheme } from '../ui';
 import { dataToShow, QueryView, type Query } from './QueryView';

@@ -9,7 +9,7 @@ import { shownName } from './shownName';
 
 type Step = 'menu' | 'report' | 'closed';
 
-function Sheets({
+function ReviewSheets({
   review,
   step,
   onStep,
@@ -79,7 +79,7 @@ export function ReviewMenu({ review }: { review: Review }) {
         label={t('account.reviews.options', { name: shownName(review) })}
         onPress={() => setStep('menu')}
       />
-      {step && <Sheets review={review} step={step} onStep={setStep} />}
+      {step && <ReviewSheets review={review} step={step} onStep={setStep} />}
     </>
   );
 }

@@ -2,11 +2,11 @@ import { useSignedIn } from '../../hooks/useMe';
 import { useOpenCodes } from '../points/useOpenCodes';
 import { usePlans } from '../reservations/usePlans';
 
-function Watch() {
+function TicketSubscriptions() {
   usePlans('upcoming');
   useOpenCodes();
   return null;
 }
 
 /** Keeps tables, lists and codes on the phone for a door with no signal, even if their tabs were never opened. */
-export const KeepTickets = () => (useSignedIn() ? <Watch /> : null);
+export const KeepTickets = () => (useSignedIn() ? <TicketSubscriptions /> : null);

@@ -6,7 +6,7 @@ import { SignInStep } from '../../components/auth/SignInStep';
 import { Button, CodeBoxes } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { currentLanguage } from '../../i18n';
-import { failureSentence } from '../../i18n/sentences';
+import { failureSentence } from '../../i18n/failureSentence';
 import type { ScreenProps } from '../../navigation/types';
 import { useSignInMutation } from '../../services/api/session';
 import { useAppDispatch } from '../../store/hooks';

@@ -7,10 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscoverBar } from '../../components/discover/DiscoverBar';
 import { FreeSlots } from '../../components/discover/FreeSlots';
 import { Greeting } from '../../components/discover/Greeting';
-import { NoVenues, WidenButton } from '../../components/discover/NoVenues';
+import { NoVenues } from '../../components/discover/NoVenues';
 import { SearchControls } from '../../components/discover/SearchControls';
 import { useVenueSearch } from '../../components/discover/useVenueSearch';
 import { VenueCard } from '../../components/discover/VenueCard';
+import { WidenButton } from '../../components/discover/WidenButton';
 import { NoOrigin } from '../../components/location/NoOrigin';
 import { usePagedList } from '../../components/query';
 import {

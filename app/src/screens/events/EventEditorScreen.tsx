@@ -28,17 +28,25 @@ export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
       {(venue) =>
         id ? (
           <QueryView query={eventQuery} screen={{ title }}>
-            {(event) => <Editor title={title} venue={venue} event={event} />}
+            {(event) => <EventEditor title={title} venue={venue} event={event} />}
           </QueryView>
         ) : (
-          <Editor title={title} venue={venue} />
+          <EventEditor title={title} venue={venue} />
         )
       }
     </QueryView>
   );
 }
 
-function Editor({ title, venue, event }: { title: string; venue: Venue; event?: EventDetail }) {
+function EventEditor({
+  title,
+  venue,
+  event,
+}: {
+  title: string;
+  venue: Venue;
+  event?: EventDetail;
+}) {
   const { t } = useTranslation();
   const form = useEventForm(venue, event);
   const [uploading, setUploading] = useState(false);

@@ -1,7 +1,6 @@
 import { eventPhase, placesLeft, type EventDetail, type EventSummary } from '@partiu/contract';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { DoorContact } from '../../components/events/DoorContact';
 import { EventDetails } from '../../components/events/EventDetails';
 import { EventHeading } from '../../components/events/EventHeading';
@@ -15,7 +14,7 @@ import { useNow } from '../../hooks/useNow';
 import { useShareLink } from '../../hooks/useShareLink';
 import type { ScreenProps } from '../../navigation/types';
 import { selectListedEvent, useGetEventQuery } from '../../services/api/events';
-import type { AppStore } from '../../store';
+import { useAppStore } from '../../store/hooks';
 
 const CLOCK_BEAT_MS = 10_000;
 
@@ -24,7 +23,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
   const now = useNow(CLOCK_BEAT_MS);
   const share = useShareLink();
-  const store = useStore<ReturnType<AppStore['getState']>>();
+  const store = useAppStore();
   const listed = useMemo(() => selectListedEvent(store.getState(), id), [store, id]);
   const query = useGetEventQuery({ id });
   const pull = usePullToRefresh(query);
@@ -53,7 +52,9 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
                 now={now}
                 cancelReason={query.currentData?.cancelReason}
               />
-              <QueryView query={query}>{(detail) => <Rest event={detail} now={now} />}</QueryView>
+              <QueryView query={query}>
+                {(detail) => <EventBody event={detail} now={now} />}
+              </QueryView>
             </>
           }
           footer={<ListActions event={event} now={now} />}
@@ -66,7 +67,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
 }
 
 /** What a card does not know. */
-function Rest({ event, now }: { event: EventDetail; now: Date }) {
+function EventBody({ event, now }: { event: EventDetail; now: Date }) {
   const { t } = useTranslation();
   const me = useMe();
   const [reporting, setReporting] = useState(false);

@@ -1,28 +1,17 @@
-import { limits, type Answer, type Endpoints } from '@partiu/contract';
+import { limits } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HandOver, type Confirmed } from '../../components/points/HandOver';
 import { OfflineNote } from '../../components/shell/OfflineNote';
-import {
-  Button,
-  haptics,
-  IconTile,
-  Screen,
-  Stack,
-  Text,
-  Ticket,
-  CodeBoxes,
-} from '../../components/ui';
-import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { Button, CodeBoxes, haptics, IconTile, Screen, Stack, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { i18n } from '../../i18n';
-import { failureSentence } from '../../i18n/sentences';
+import { failureSentence } from '../../i18n/failureSentence';
 import type { Failure } from '../../services/api';
 import { useConfirmRedemptionMutation } from '../../services/api/points';
 import { space } from '../../utils/theme';
-
-type Confirmed = Answer<Endpoints['confirmRedemption']>;
 
 function refusalSentence(failure: Failure) {
   if (failure.code === 'NOT_FOUND') return i18n.t('points.confirm.unknown');
@@ -95,49 +84,6 @@ function CodeEntry({ onConfirmed }: { onConfirmed: (confirmed: Confirmed) => voi
           setFailure(undefined);
         }}
       />
-    </Screen>
-  );
-}
-
-function HandOver({
-  confirmed: { title, guestName, code },
-  onNext,
-}: {
-  confirmed: Confirmed;
-  onNext: () => void;
-}) {
-  const { t } = useTranslation();
-  const { name } = useManagedVenue();
-  useAnnouncement(`${t('points.confirm.handOver')}: ${title}`);
-  return (
-    <Screen
-      scroll
-      title={t('points.confirm.title')}
-      subtitle={name}
-      footer={<Button size="lg" title={t('points.confirm.another')} onPress={onNext} />}
-    >
-      <Ticket
-        stub={
-          <Text variant="subheading" align="center">
-            {t('points.confirm.to', { name: guestName || t('points.confirm.holder') })}
-          </Text>
-        }
-        footer={{
-          title: t('points.confirm.confirmed', { code }),
-          icon: 'checkmark-circle',
-          tone: 'success',
-        }}
-      >
-        <Stack role="status" align="center" style={styles.roomy}>
-          <IconTile round icon="checkmark" tone="success" size={80} />
-          <Text variant="overline" tone="success">
-            {t('points.confirm.handOver')}
-          </Text>
-          <Text heading variant="largeTitle" align="center">
-            {title}
-          </Text>
-        </Stack>
-      </Ticket>
     </Screen>
   );
 }

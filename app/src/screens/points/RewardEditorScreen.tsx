@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { FormScreen, FormTextField, useSubmitForm } from '../../components/form';
+import { changedFields, FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { formatPoints } from '../../components/points/formatPoints';
 import { useManagedRewards } from '../../components/points/useManagedRewards';
 import { QueryView } from '../../components/query';
@@ -19,12 +19,6 @@ type Values = z.output<typeof schema>;
 
 /** Points earned anywhere can be spent here, so a new reward starts out with limits. */
 const SUGGESTED: Values = { title: '', costPoints: 50, stock: 20, perGuestLimit: 1, active: true };
-
-/** Guests move the stock while the form is open, so a field left alone must not be written back. */
-const changesFrom = (initial: Values, values: Values): Partial<Values> =>
-  Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== initial[name as keyof Values]),
-  );
 
 export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>) {
   const id = route.params?.id;
@@ -57,7 +51,7 @@ function RewardForm({ reward }: { reward?: Reward }) {
     defaultValues: initial,
     send: (values) =>
       reward
-        ? update({ id: reward.id, ...changesFrom(initial, values) }).unwrap()
+        ? update({ id: reward.id, ...changedFields(initial, values) }).unwrap()
         : create({ id: venue.id, ...values }).unwrap(),
     onSaved() {
       toast.success(t('common.saved'));

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { CrowdButtons } from '../../components/crowd/CrowdButtons';
 import { QueryView, usePullToRefresh } from '../../components/query';
 import { Notice, Panel, PanelRow, Screen, SkeletonList } from '../../components/ui';
-import { LeaveStaffRow } from '../../components/venues/LeaveStaffRow';
-import { SetupGuide } from '../../components/venues/SetupGuide';
-import { UnpublishRow } from '../../components/venues/UnpublishRow';
-import { VenueCover } from '../../components/venues/VenueCover';
-import { HostLinks, VenueLinks } from '../../components/venues/VenueLinks';
-import { VenueSwitcher } from '../../components/venues/VenueSwitcher';
-import { useManagedVenue, useVenueMode } from '../../hooks/useManagedVenue';
+import { HostLinks } from '../../components/venues/hub/HostLinks';
+import { LeaveStaffRow } from '../../components/venues/hub/LeaveStaffRow';
+import { OwnerLinks } from '../../components/venues/hub/OwnerLinks';
+import { SetupGuide } from '../../components/venues/hub/SetupGuide';
+import { UnpublishRow } from '../../components/venues/hub/UnpublishRow';
+import { VenueCover } from '../../components/venues/hub/VenueCover';
+import { VenueSwitcher } from '../../components/venues/hub/VenueSwitcher';
+import { useManagedVenue } from '../../hooks/useManagedVenue';
+import { useVenueMode } from '../../hooks/useVenueMode';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetMenuQuery, useGetVenueQuery } from '../../services/api/venues';
 
@@ -40,7 +42,7 @@ export function MyVenueScreen({ navigation }: ScreenProps<'MyVenue'>) {
               <SetupGuide venue={venue} dishes={dishes} />
             )}
             <CrowdButtons />
-            {isOwner ? <VenueLinks venue={venue} dishes={dishes} /> : <HostLinks />}
+            {isOwner ? <OwnerLinks venue={venue} dishes={dishes} /> : <HostLinks />}
           </>
         )}
       </QueryView>

@@ -9,7 +9,7 @@ import { blankPlace } from '../../components/form/place/placeValues';
 import { Button, ProgressBar, Screen, Stack, Text } from '../../components/ui';
 import { CategoryPicker } from '../../components/venues/CategoryPicker';
 import { slotsIn, usualRange } from '../../components/venues/slotRange';
-import { useVenueMode } from '../../hooks/useManagedVenue';
+import { useVenueMode } from '../../hooks/useVenueMode';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreateVenueMutation } from '../../services/api/venues';
 

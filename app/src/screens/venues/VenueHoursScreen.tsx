@@ -4,10 +4,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form';
 import { Notice, Panel, PanelRow } from '../../components/ui';
-import { DayHoursSheet } from '../../components/venues/DayHoursSheet';
+import { DayHoursSheet } from '../../components/venues/hours/DayHoursSheet';
 import { rangeOf, spanAround } from '../../components/venues/slotRange';
 import { useVenueForm } from '../../components/venues/useVenueForm';
 import { VenueLoader } from '../../components/venues/VenueLoader';
+import { formatOpeningHours } from '../../utils/format';
 
 const schema = endpoints.createVenue.input.pick({ hours: true }).required();
 
@@ -42,7 +43,7 @@ function HoursForm({ venue }: { venue: Venue }) {
             key={day}
             title={t(`common.weekdays.${day}`)}
             value={
-              hours[day]?.map(({ opens, closes }) => `${opens} – ${closes}`).join('\n') ||
+              hours[day]?.map(formatOpeningHours).join('\n') ||
               (isStated ? t('venues.hours.closed') : undefined)
             }
             onPress={() => edit(day)}

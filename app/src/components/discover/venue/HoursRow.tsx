@@ -8,7 +8,7 @@ import {
 } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../../utils/format';
+import { formatDate, formatOpeningHours } from '../../../utils/format';
 import { Notice, PanelRow, Row, Sheet, Text } from '../../ui';
 
 const CLOSED_DATES_SHOWN = 8;
@@ -25,8 +25,8 @@ export function HoursRow({ venue }: { venue: Venue }) {
   const spansOf = (day: Weekday) =>
     [...(venue.hours[day] ?? [])]
       .sort((a, b) => compareSlots(a.opens, b.opens))
-      .map(({ opens, closes }) =>
-        opens === closes ? t('discover.venue.allDay') : `${opens} – ${closes}`,
+      .map((span) =>
+        span.opens === span.closes ? t('discover.venue.allDay') : formatOpeningHours(span),
       );
   const hours = closedDates.includes(today) ? '' : spansOf(weekdayOf(today)).join(', ');
 

@@ -6,7 +6,8 @@ import { formatMoney } from '../../../utils/format';
 import { photoUri } from '../../../utils/photoUri';
 import { Card, Icon, makeStyles, Photo, Stack, Text, Touchable } from '../../ui';
 import { MoveButtons } from './MoveButtons';
-import { reorder, useQuickEdit } from './useQuickEdit';
+import { reorder } from './reorder';
+import { useQuickEdit } from './useQuickEdit';
 
 interface Props {
   item: MenuItem;

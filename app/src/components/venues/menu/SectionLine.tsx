@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateMenuSectionMutation } from '../../../services/api/venues';
 import { IconButton, makeStyles, Row, Stack, Text } from '../../ui';
 import { MoveButtons } from './MoveButtons';
-import { reorder, useQuickEdit } from './useQuickEdit';
+import { reorder } from './reorder';
+import { useQuickEdit } from './useQuickEdit';
 
 interface Props {
   section: MenuSection;

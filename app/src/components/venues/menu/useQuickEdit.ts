@@ -3,7 +3,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useManagedVenue } from '../../../hooks/useManagedVenue';
 import { editShownMenu } from '../../../services/api/venues';
 import { useAppDispatch } from '../../../store/hooks';
-import { moveTo } from '../moveTo';
 
 /** A one-tap change of the menu: it shows at once, and is taken back if it could not be saved. */
 export function useQuickEdit() {
@@ -18,12 +17,4 @@ export function useQuickEdit() {
       });
     },
   ).run;
-}
-
-/** Moves an entry within the list itself, and numbers all of them anew. */
-export function reorder<Entry extends { order: number }>(list: Entry[], from: number, to: number) {
-  moveTo(list, from, to).forEach((entry, order) => {
-    entry.order = order;
-    list[order] = entry;
-  });
 }

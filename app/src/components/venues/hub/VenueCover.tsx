@@ -1,9 +1,9 @@
 import type { Venue } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { categoryIcons } from '../../utils/categoryIcons';
-import { photoUri } from '../../utils/photoUri';
-import { Badge, Icon, PhotoCard, Row, Text } from '../ui';
+import { categoryIcons } from '../../../utils/categoryIcons';
+import { photoUri } from '../../../utils/photoUri';
+import { Badge, Icon, PhotoCard, Row, Text } from '../../ui';
 
 const stateLooks = {
   published: { tone: 'success', icon: 'checkmark-circle' },

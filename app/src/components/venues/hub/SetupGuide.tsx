@@ -1,9 +1,9 @@
 import { hasHours, type Venue } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, PanelRow, ProgressBar, Stack, Text } from '../ui';
+import { Card, PanelRow, ProgressBar, Stack, Text } from '../../ui';
+import { mostSlotsInADay } from '../slotRange';
 import { PublishButton } from './PublishButton';
-import { mostSlotsInADay } from './slotRange';
 
 /** Leads from an empty venue to a published one. No step is required. */
 export function SetupGuide({ venue, dishes = 0 }: { venue: Venue; dishes?: number }) {

@@ -1,11 +1,11 @@
 import type { Position, Venue } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useUpdateVenueMutation } from '../../services/api/venues';
-import { PositionPanel } from '../form/place/PositionPanel';
-import { OfflineNote } from '../shell/OfflineNote';
-import { Button, Sheet, useCelebration } from '../ui';
+import { useAction } from '../../../hooks/useAction';
+import { useUpdateVenueMutation } from '../../../services/api/venues';
+import { PositionPanel } from '../../form/place/PositionPanel';
+import { OfflineNote } from '../../shell/OfflineNote';
+import { Button, Sheet, useCelebration } from '../../ui';
 
 /** Guests' routes end at the venue's position, so this first asks for the door if it was never marked. */
 export function PublishButton({ venue }: { venue: Venue }) {

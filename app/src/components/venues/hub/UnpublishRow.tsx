@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useManagedVenue } from '../../hooks/useManagedVenue';
-import { useLazyCountHeldPlacesQuery, useUpdateVenueMutation } from '../../services/api/venues';
-import { PanelRow, useConfirm, useToast } from '../ui';
-import { describeHeld } from './heldPlaces';
+import { useAction } from '../../../hooks/useAction';
+import { useManagedVenue } from '../../../hooks/useManagedVenue';
+import { useLazyCountHeldPlacesQuery, useUpdateVenueMutation } from '../../../services/api/venues';
+import { PanelRow, useConfirm, useToast } from '../../ui';
+import { describeHeld } from '../heldPlaces';
 
 export function UnpublishRow() {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useManagedVenue, useVenueMode } from '../../hooks/useManagedVenue';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useLeaveStaffMutation } from '../../services/api/venues';
-import { PanelRow } from '../ui';
+import { useAction } from '../../../hooks/useAction';
+import { useManagedVenue } from '../../../hooks/useManagedVenue';
+import { usePreferences } from '../../../hooks/usePreferences';
+import { useVenueMode } from '../../../hooks/useVenueMode';
+import { useLeaveStaffMutation } from '../../../services/api/venues';
+import { PanelRow } from '../../ui';
 
 export function LeaveStaffRow() {
   const { t } = useTranslation();

@@ -1,20 +1,8 @@
-import { isAfterMidnight, limits, weekdays, type Hours, type Weekday } from '@partiu/contract';
+import { limits, weekdays, type Hours, type Weekday } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '../form';
-import {
-  Button,
-  Chip,
-  ChipField,
-  FieldNote,
-  IconButton,
-  Row,
-  Sheet,
-  Stack,
-  SwitchRow,
-} from '../ui';
-
-type Span = NonNullable<Hours[Weekday]>[number];
+import { Button, Chip, ChipField, Sheet, SwitchRow } from '../../ui';
+import { SpanFields, type Span } from './SpanFields';
 
 const LUNCH: Span = { opens: '11:30', closes: '15:00' };
 const DINNER: Span = { opens: '18:00', closes: '23:00' };
@@ -99,48 +87,5 @@ export function DayHoursSheet({ day, hours, suggestion, onChange, ...sheet }: Pr
       </ChipField>
       <Button title={t('common.done')} onPress={sheet.onClose} />
     </Sheet>
-  );
-}
-
-function noteOn({ opens, closes }: Span) {
-  if (opens === closes) return 'allDay';
-  if (isAfterMidnight(opens)) return 'startsNextDay';
-  return closes < opens && closes !== '00:00' ? 'endsNextDay' : undefined;
-}
-
-interface SpanProps {
-  span: Span;
-  onChange: (span: Span) => void;
-  onRemove?: () => void;
-}
-
-function SpanFields({ span, onChange, onRemove }: SpanProps) {
-  const { t } = useTranslation();
-  const note = noteOn(span);
-  return (
-    <Stack gap="xxs">
-      <Row align="flex-end">
-        {(['opens', 'closes'] as const).map((end) => (
-          <Stack key={end} flex>
-            <DateTimeField
-              mode="time"
-              label={t(`venues.hours.${end}`)}
-              value={span[end]}
-              onChange={(time) => onChange({ ...span, [end]: time })}
-            />
-          </Stack>
-        ))}
-        {onRemove && (
-          <IconButton
-            variant="plain"
-            icon="trash-outline"
-            tone="danger"
-            label={t('venues.hours.removeSpan', { ...span })}
-            onPress={onRemove}
-          />
-        )}
-      </Row>
-      <FieldNote hint={note && t(`venues.hours.${note}`)} />
-    </Stack>
   );
 }

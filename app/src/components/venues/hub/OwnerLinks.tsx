@@ -1,10 +1,11 @@
 import { addressLine, serviceDayOf, type Venue } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Panel, PanelRow } from '../ui';
+import { Panel, PanelRow } from '../../ui';
+import { ConfirmCodeRow } from './HostLinks';
 
 /** The owner's way into every editor, each with a line on what it holds now. */
-export function VenueLinks({ venue, dishes }: { venue: Venue; dishes?: number }) {
+export function OwnerLinks({ venue, dishes }: { venue: Venue; dishes?: number }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const openDays = Object.values(venue.hours).filter((spans) => spans.length > 0);
@@ -90,33 +91,5 @@ export function VenueLinks({ venue, dishes }: { venue: Venue; dishes?: number })
         />
       </Panel>
     </>
-  );
-}
-
-export function HostLinks() {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  return (
-    <Panel title={t('venues.hub.atTheDoor')}>
-      <PanelRow
-        icon="list"
-        title={t('venues.hub.doorLists')}
-        onPress={() => navigate('ManageEvents')}
-      />
-      <ConfirmCodeRow />
-    </Panel>
-  );
-}
-
-function ConfirmCodeRow() {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  return (
-    <PanelRow
-      icon="ticket"
-      tone="points"
-      title={t('venues.hub.confirmCode')}
-      onPress={() => navigate('ConfirmCode')}
-    />
   );
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useManagedVenue, useVenueMode } from '../../hooks/useManagedVenue';
-import { Avatar, Button, Chip, Panel, PanelRow, Sheet } from '../ui';
+import { useManagedVenue } from '../../../hooks/useManagedVenue';
+import { useVenueMode } from '../../../hooks/useVenueMode';
+import { Avatar, Button, Chip, Panel, PanelRow, Sheet } from '../../ui';
 
 /** The way to the person's other venues, to a new one, and back to the guest's side. */
 export function VenueSwitcher() {
