@@ -1,5 +1,5 @@
 import { useSignedIn } from '../../hooks/useMe';
-import { useOpenCodes } from '../points/useOpenCodes';
+import { useOpenCodes } from '../points/rewards/useOpenCodes';
 import { usePlans } from '../reservations/usePlans';
 
 function TicketSubscriptions() {

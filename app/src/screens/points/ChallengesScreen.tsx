@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ChallengeCard } from '../../components/points/ChallengeCard';
+import { ChallengeCard } from '../../components/points/challenges/ChallengeCard';
 import { useNearby } from '../../components/points/useNearby';
 import { PagedList } from '../../components/query';
 import { EmptyState, Screen } from '../../components/ui';

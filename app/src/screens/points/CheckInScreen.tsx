@@ -1,12 +1,12 @@
 import { CHECK_IN_POINTS } from '@partiu/contract';
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CameraGate } from '../../components/points/CameraGate';
-import { CheckInResult } from '../../components/points/CheckInResult';
+import { CameraGate } from '../../components/points/checkIn/CameraGate';
+import { CheckInResult } from '../../components/points/checkIn/CheckInResult';
+import { ScanStatus } from '../../components/points/checkIn/ScanStatus';
+import { useScan } from '../../components/points/checkIn/useScan';
+import { Viewfinder } from '../../components/points/checkIn/Viewfinder';
 import { formatPoints } from '../../components/points/formatPoints';
-import { ScanStatus } from '../../components/points/ScanStatus';
-import { useScan } from '../../components/points/useScan';
-import { Viewfinder } from '../../components/points/Viewfinder';
 import { SignInPrompt } from '../../components/shell/SignInPrompt';
 import { EmptyState, Screen } from '../../components/ui';
 import { useSignedIn } from '../../hooks/useMe';

@@ -2,7 +2,7 @@ import { limits } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HandOver, type Confirmed } from '../../components/points/HandOver';
+import { HandOver, type Confirmed } from '../../components/points/rewards/HandOver';
 import { OfflineNote } from '../../components/shell/OfflineNote';
 import { Button, CodeBoxes, haptics, IconTile, Screen, Stack, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';

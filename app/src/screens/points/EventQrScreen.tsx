@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DoorQr, KEEP_TOPPED_UP } from '../../components/points/DoorQr';
+import { DoorQr, KEEP_TOPPED_UP } from '../../components/points/checkIn/DoorQr';
 import { Screen } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetEventQrQuery } from '../../services/api/points';

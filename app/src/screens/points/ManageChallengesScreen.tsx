@@ -1,6 +1,6 @@
 import { limits } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { ManagedChallenge } from '../../components/points/ManagedChallenge';
+import { ManagedChallenge } from '../../components/points/challenges/ManagedChallenge';
 import { QueryView, usePullToRefresh } from '../../components/query';
 import { Button, EmptyState, Screen, Stack, Text } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ManagedReward } from '../../components/points/ManagedReward';
-import { useManagedRewards } from '../../components/points/useManagedRewards';
+import { ManagedReward } from '../../components/points/rewards/ManagedReward';
+import { useManagedRewards } from '../../components/points/rewards/useManagedRewards';
 import { PagedList } from '../../components/query';
 import { Button, EmptyState, IconButton, Screen } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';

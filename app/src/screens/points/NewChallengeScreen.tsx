@@ -2,7 +2,7 @@ import { challengeKinds, endpoints, limits, maxChallengePoints, shiftDate } from
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, FormScreen, FormTextField, useSubmitForm } from '../../components/form';
-import { challengeIcon } from '../../components/points/challengeWords';
+import { challengeIcon } from '../../components/points/challenges/challengeWords';
 import { Panel, PanelRow, StepperRow, SwitchRow, useToast } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useNow } from '../../hooks/useNow';

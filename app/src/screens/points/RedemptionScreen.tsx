@@ -1,9 +1,9 @@
 import type { Redemption } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CodeTicket, useCodeStatus } from '../../components/points/CodeTicket';
 import { formatPoints } from '../../components/points/formatPoints';
-import { useOpenCodes } from '../../components/points/useOpenCodes';
+import { CodeTicket, useCodeStatus } from '../../components/points/rewards/CodeTicket';
+import { useOpenCodes } from '../../components/points/rewards/useOpenCodes';
 import { QueryView } from '../../components/query';
 import { Button, Screen, SkeletonList, Text } from '../../components/ui';
 import { useRefreshInView } from '../../hooks/useRefreshInView';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CodeTicket } from '../../components/points/CodeTicket';
+import { CodeTicket } from '../../components/points/rewards/CodeTicket';
 import { PagedList } from '../../components/query';
 import { EmptyState, Screen, SkeletonList } from '../../components/ui';
 import { openTab } from '../../navigation/actions';

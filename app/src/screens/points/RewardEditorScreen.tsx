@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { changedFields, FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { formatPoints } from '../../components/points/formatPoints';
-import { useManagedRewards } from '../../components/points/useManagedRewards';
+import { useManagedRewards } from '../../components/points/rewards/useManagedRewards';
 import { QueryView } from '../../components/query';
 import { Panel, SwitchRow, useToast } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';

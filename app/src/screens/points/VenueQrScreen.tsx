@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DoorQr, KEEP_TOPPED_UP } from '../../components/points/DoorQr';
+import { DoorQr, KEEP_TOPPED_UP } from '../../components/points/checkIn/DoorQr';
 import { Screen } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useGetVenueQrQuery } from '../../services/api/points';

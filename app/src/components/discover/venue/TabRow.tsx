@@ -1,8 +1,8 @@
 import type { Challenge, MenuItem, Rating, Review, Reward } from '@partiu/contract';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../utils/theme';
-import { ChallengeProgress } from '../../points/ChallengeProgress';
-import { RewardRow } from '../../points/RewardRow';
+import { ChallengeProgress } from '../../points/challenges/ChallengeProgress';
+import { RewardRow } from '../../points/rewards/RewardRow';
 import { RatingSummary } from '../../reviews/RatingSummary';
 import { ReviewRow } from '../../reviews/ReviewRow';
 import { Card, Text } from '../../ui';

@@ -1,5 +1,5 @@
 import type { Challenge } from '@partiu/contract';
-import { IconTile, Row, Stack, Text } from '../ui';
+import { IconTile, Row, Stack, Text } from '../../ui';
 import { challengeIcon, describeGoal } from './challengeWords';
 
 export function ChallengeHeading({ challenge }: { challenge: Challenge }) {

@@ -1,9 +1,9 @@
 import type { Reward } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../utils/format';
-import { Badge, Button, Row, Stack, Text } from '../ui';
-import { formatPoints, formatRewardLimits } from './formatPoints';
+import { formatNumber } from '../../../utils/format';
+import { Badge, Button, Row, Stack, Text } from '../../ui';
+import { formatPoints, formatRewardLimits } from '../formatPoints';
 import { useRedeem } from './useRedeem';
 
 /** A larger stock is no news to a guest. */

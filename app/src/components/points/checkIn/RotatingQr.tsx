@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 // Held at 6.3.1: later versions bundle a CSS parser, only to draw SVG logos.
 import QRCode from 'react-native-qrcode-svg';
-import { usePhoneClock } from '../../hooks/useNow';
-import { failureSentence } from '../../i18n/failureSentence';
-import { layout, space } from '../../utils/theme';
-import { EmptyState, makeStyles, Notice, ProgressBar, Stack, Text, useTheme } from '../ui';
-import { formatPoints } from './formatPoints';
+import { usePhoneClock } from '../../../hooks/useNow';
+import { failureSentence } from '../../../i18n/failureSentence';
+import { layout, space } from '../../../utils/theme';
+import { EmptyState, makeStyles, Notice, ProgressBar, Stack, Text, useTheme } from '../../ui';
+import { formatPoints } from '../formatPoints';
 
 export type QrBatch = Answer<Endpoints['getVenueQr']>;
 

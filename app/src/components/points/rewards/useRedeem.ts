@@ -1,13 +1,13 @@
 import { CODE_LIFETIME_DAYS, type Reward } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useMe } from '../../hooks/useMe';
-import { useRedeemRewardMutation } from '../../services/api/points';
-import { formatNumber } from '../../utils/format';
-import { haptics, useToast, type Question } from '../ui';
-import { formatPoints } from './formatPoints';
-import { useRefreshPoints } from './useRefreshPoints';
+import { useAction } from '../../../hooks/useAction';
+import { useMe } from '../../../hooks/useMe';
+import { useRedeemRewardMutation } from '../../../services/api/points';
+import { formatNumber } from '../../../utils/format';
+import { haptics, useToast, type Question } from '../../ui';
+import { formatPoints } from '../formatPoints';
+import { useRefreshPoints } from '../useRefreshPoints';
 
 /** Asks, trades the points, and opens the new code. */
 export function useRedeem({ id, title, venueName, costPoints }: Reward) {

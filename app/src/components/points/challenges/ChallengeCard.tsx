@@ -2,10 +2,10 @@ import type { Challenge } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Card } from '../ui';
+import { Card } from '../../ui';
+import { formatPoints } from '../formatPoints';
 import { ChallengeProgress } from './ChallengeProgress';
 import { describeGoal } from './challengeWords';
-import { formatPoints } from './formatPoints';
 
 /** A venue's challenge leads to the venue. */
 export function ChallengeCard({

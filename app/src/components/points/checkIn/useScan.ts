@@ -1,8 +1,8 @@
 import { parseQrPayload, type Answer, type Endpoints } from '@partiu/contract';
 import { useCallback, useRef, useState } from 'react';
-import { asFailure, type Failure } from '../../services/api';
-import { useCheckInMutation } from '../../services/api/points';
-import { useCelebration } from '../ui';
+import { asFailure, type Failure } from '../../../services/api';
+import { useCheckInMutation } from '../../../services/api/points';
+import { useCelebration } from '../../ui';
 
 export type CheckIn = Answer<Endpoints['checkIn']>;
 

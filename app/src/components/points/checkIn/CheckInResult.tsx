@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Icon, Notice, Row, SectionHeader, Stack, Text, useTheme } from '../ui';
-import { useAnnouncement } from '../ui/useAnnouncement';
-import { ChallengeProgress } from './ChallengeProgress';
-import { formatPoints } from './formatPoints';
+import { Button, Card, Icon, Notice, Row, SectionHeader, Stack, Text, useTheme } from '../../ui';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { ChallengeProgress } from '../challenges/ChallengeProgress';
+import { formatPoints } from '../formatPoints';
 import type { CheckIn } from './useScan';
 
 export function CheckInResult({

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { failureSentence } from '../../i18n/failureSentence';
-import { Notice, Stack } from '../ui';
+import { failureSentence } from '../../../i18n/failureSentence';
+import { Notice, Stack } from '../../ui';
 import type { Scan } from './useScan';
 
 export function ScanStatus({

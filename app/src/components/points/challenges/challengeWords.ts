@@ -7,9 +7,9 @@ import {
   type Challenge,
   type ChallengeKind,
 } from '@partiu/contract';
-import { i18n } from '../../i18n';
-import { formatDate } from '../../utils/format';
-import type { IconName } from '../ui';
+import { i18n } from '../../../i18n';
+import { formatDate } from '../../../utils/format';
+import type { IconName } from '../../ui';
 
 const icons: Partial<Record<ChallengeKind, IconName>> = {
   checkins: 'flame',

@@ -1,8 +1,8 @@
 import type { Reward } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Icon, IconTile, Row, Stack, Text } from '../ui';
-import { formatPointsShort, formatRewardLimits } from './formatPoints';
+import { Badge, Card, Icon, IconTile, Row, Stack, Text } from '../../ui';
+import { formatPointsShort, formatRewardLimits } from '../formatPoints';
 
 export function ManagedReward({ reward }: { reward: Reward }) {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDistance } from '../../utils/format';
-import { photoUri } from '../../utils/photoUri';
-import { radius, space } from '../../utils/theme';
-import { Button, Card, Divider, Icon, Photo, Stack, Text, Touchable } from '../ui';
+import { formatDistance } from '../../../utils/format';
+import { photoUri } from '../../../utils/photoUri';
+import { radius, space } from '../../../utils/theme';
+import { Button, Card, Divider, Icon, Photo, Stack, Text, Touchable } from '../../ui';
 import { RewardRow } from './RewardRow';
 
 const SHOWN_AT_FIRST = 3;

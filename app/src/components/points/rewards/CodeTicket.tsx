@@ -2,10 +2,10 @@ import { dateOf, redemptionStatusAt, timeOf, type Redemption } from '@partiu/con
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNow } from '../../hooks/useNow';
-import { formatDate } from '../../utils/format';
-import { space } from '../../utils/theme';
-import { Badge, IconTile, Row, Stack, Text, Ticket } from '../ui';
+import { useNow } from '../../../hooks/useNow';
+import { formatDate } from '../../../utils/format';
+import { space } from '../../../utils/theme';
+import { Badge, IconTile, Row, Stack, Text, Ticket } from '../../ui';
 
 const looks = {
   issued: { icon: 'gift', tone: 'points' },

@@ -1,10 +1,10 @@
 import type { Challenge } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, ProgressBar, Row, Stack, Text } from '../ui';
+import { Badge, ProgressBar, Row, Stack, Text } from '../../ui';
+import { formatPointsShort } from '../formatPoints';
 import { ChallengeHeading } from './ChallengeHeading';
 import { describeEnd } from './challengeWords';
-import { formatPointsShort } from './formatPoints';
 
 /** It draws no frame: put it in a Card. */
 export function ChallengeProgress({ challenge }: { challenge: Challenge }) {

@@ -2,8 +2,8 @@ import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useDevice } from '../../services/device';
-import { Button, EmptyState } from '../ui';
+import { useDevice } from '../../../services/device';
+import { Button, EmptyState } from '../../ui';
 
 /** Shows its children once the camera is allowed, and says why it is needed before asking. */
 export function CameraGate({ children }: { children: ReactNode }) {

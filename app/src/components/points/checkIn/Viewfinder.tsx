@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { EmptyState, IconButton, makeStyles, useTheme } from '../ui';
+import { EmptyState, IconButton, makeStyles, useTheme } from '../../ui';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 const CORNERS =

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { beats } from '../../services/api';
-import { radius } from '../../utils/theme';
-import { QueryView, type Query } from '../query/QueryView';
-import { Button, Skeleton } from '../ui';
+import { beats } from '../../../services/api';
+import { radius } from '../../../utils/theme';
+import { QueryView, type Query } from '../../query/QueryView';
+import { Button, Skeleton } from '../../ui';
 import { RotatingQr, type QrBatch } from './RotatingQr';
 
 /** A batch lasts half an hour. Asking every minute, also out of view, keeps nearly all of it for an outage. */

@@ -1,12 +1,12 @@
 import type { Challenge } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useEndChallengeMutation } from '../../services/api/points';
-import { Badge, Button, Card, Divider, Row, Text, useToast } from '../ui';
+import { useAction } from '../../../hooks/useAction';
+import { useEndChallengeMutation } from '../../../services/api/points';
+import { Badge, Button, Card, Divider, Row, Text, useToast } from '../../ui';
+import { formatPointsShort } from '../formatPoints';
 import { ChallengeHeading } from './ChallengeHeading';
 import { describeEnd } from './challengeWords';
-import { formatPointsShort } from './formatPoints';
 
 export function ManagedChallenge({ challenge }: { challenge: Challenge }) {
   const { t } = useTranslation();
