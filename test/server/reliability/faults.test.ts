@@ -110,6 +110,14 @@ describe('under load', { timeout: 180_000 }, () => {
     expect(traffic.failures.unavailable).toBeGreaterThan(0);
   });
 
+  test('a newer version adds columns under a process that is still running', async () => {
+    const traffic = await startTraffic(deployment);
+    await traffic.keepsFlowing();
+    for (const table of ['reservations', 'events', 'rewards'])
+      await deployment.pool.query(`alter table ${table} add column added_later text`);
+    await expectFullRecovery(traffic);
+  });
+
   test('past 1,000 requests under way the next is refused, without waiting for them', async () => {
     const stage = deployment.stage();
     const venue = await aPlace(stage);
