@@ -8,13 +8,6 @@ create table favourites (
 );
 create index on favourites (user_id, created_at, venue_id);
 
--- The straight line between two positions on a unit sphere. It sorts like the great-circle distance.
-create function chord_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) returns float8
-  language sql immutable
-  return 2 * sqrt(
-    sin(radians(lat2 - lat1) / 2) ^ 2 + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lng2 - lng1) / 2) ^ 2
-  );
-
 -- Holds every position within a chord of the centre, with a metre to spare for rounding.
 create function box_around(lat float8, lng float8, chord float8) returns box language plpgsql immutable strict as $$
 declare

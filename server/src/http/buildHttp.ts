@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { limits } from '@partiu/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Services } from '../context';
 import { modules } from '../modules';
 import { refuse } from '../refusal';
-import { sendError } from './errors';
+import { refuseUnreadable, sendError } from './errors';
 import { serveHealth } from './health';
 import { serveOpenApi } from './openApi';
+import { serializerCompiler } from './serialise';
 import { serveEndpoints } from './serveEndpoints';
 
 /** The HTTP side, built but not yet listening. */
@@ -28,12 +30,15 @@ export async function buildHttp(
     requestTimeout: 120_000,
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
   });
   http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError).setNotFoundHandler(() => refuse('NOT_FOUND'));
 
   http.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
+    // The app corrects a phone's clock by it, so it comes from the clock that the rules use.
+    reply.header('date', services.clock().toUTCString());
     done();
   });
   http.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
@@ -48,12 +53,23 @@ export async function buildHttp(
     done();
   });
 
-  await http.register(helmet, {
+  // Fastify's plugin for helmet would work out the same headers anew for every request.
+  const addSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  http.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Any origin may call: sessions are bearer tokens, which a browser never adds by itself.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await http.register(compress, {
+    encodings: ['gzip'],
+    // The quickest level takes three quarters off a page, which then fits one of Node's pooled buffers.
+    zlibOptions: { level: 1, chunkSize: 4000 },
+    syncThreshold: 32 * 1024,
+    globalDecompression: false,
+  });
   await http.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, parts: 5 } });
 
   await serveOpenApi(http, services.settings);

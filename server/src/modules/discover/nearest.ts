@@ -6,7 +6,7 @@ import type { Db, Row } from '../../db/database';
 /** How many of the nearest listings are tried before a match counts as rare. */
 const NEIGHBOURS = 4000;
 
-/** A place in the order: the distance as `chord_between` gives it, then the id. */
+/** A place in the order: the distance as `chordFrom` gives it, then the id. */
 export const nearestKey = z.tuple([z.number().nonnegative(), field.id]);
 type NearestKey = z.output<typeof nearestKey>;
 
@@ -31,9 +31,17 @@ export interface Search extends Position {
 // PostgreSQL raises an error for a number too small to square, where JavaScript gives zero.
 const rounded = (value: number) => Number(value.toFixed(12));
 
-/** A listing's exact distance. No index serves it. */
-export const chordFrom = ({ lat, lng }: Position) =>
-  sql`chord_between(place[1], place[0], ${rounded(lat)}, ${rounded(lng)})`;
+/**
+ * A value that the planner cannot see. With nothing to tell one search from the next, it keeps one
+ * plan for them all, where planning each would take longer than running it.
+ */
+export const opaque = (value: string | number) => sql`(select ${value})`;
+
+/** The straight line to a listing on a unit sphere. It sorts like the true distance; no index serves it. */
+export const chordFrom = ({ lat, lng }: Position) => sql`2 * sqrt(
+  sin(radians(place[1] - ${rounded(lat)}) / 2) ^ 2
+  + ${Math.cos((lat * Math.PI) / 180)} * cos(radians(place[1])) * sin(radians(place[0] - ${rounded(lng)}) / 2) ^ 2
+)`;
 
 /** Listings nearest first on a flat map of degrees: quick, and only roughly the true order. */
 export const roughlyNearest = ({ lat, lng }: Position, count: number) =>
@@ -63,14 +71,14 @@ export async function nearest<Column extends keyof Row<'venues'>>(
     with walk as (
       select ${chord} as chord from (${roughlyNearest(origin, NEIGHBOURS)}) as listings
       where (${matches}) or not ${within(edge)}
-      limit ${count}
+      limit ${opaque(count)}::int
     ), reach as (
       select least(max(chord), ${edge}) from walk having count(*) = ${count}
     ), page as (
       ${everyMatch} and exists (table reach) and ${within(sql`(table reach)`)}
       union all
       ${everyMatch} and not exists (table reach) and ${indexed ? sql`true` : within(edge)}
-      order by chord, id limit ${count}
+      order by chord, id limit ${opaque(count)}::int
     )
     select id, chord, ${sql.join(columns.map((column) => sql.ref(column)))}
     from page join venues using (id)

@@ -13,7 +13,7 @@ import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 import { toLocal } from '../../venueTime';
 import { planColumns } from '../reservations/slots';
-import { keyOf, nearest, nearestKey, type Search } from './nearest';
+import { keyOf, nearest, nearestKey, opaque, type Search } from './nearest';
 import { summaryColumns, withCover } from './summary';
 import { grant, narrowTo, type Table, type Wish } from './wish';
 import { zoneAround } from './zoneAround';
@@ -27,14 +27,14 @@ function filtersOf({ q = '', category, crowd }: Input, now: Date) {
   // With no three letters in a row there is no trigram, and LIKE could read the whole name index.
   const hasTrigram = /[a-z\d]{3}/.test(text);
   const inName = hasTrigram
-    ? sql`search_name like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`
+    ? sql`search_name like ${opaque(`%${text.replace(/[\\%_]/g, '\\$&')}%`)}`
     : sql`strpos(search_name, ${text}) > 0`;
   const freshSince = new Date(now.getTime() - CROWD_FRESH_MINUTES * MINUTE_MS);
   return {
     indexed: hasTrigram || !!category || !!crowd,
     conditions: [
       ...(text ? [inName] : []),
-      ...(category ? [sql`category = ${category}`] : []),
+      ...(category ? [sql`category = ${opaque(category)}`] : []),
       ...(crowd ? [sql`crowd = ${crowd} and crowd_updated_at >= ${freshSince}`] : []),
     ],
   };
@@ -83,10 +83,11 @@ export const searchVenues: Handler<Endpoints['searchVenues']> = async (ctx, inpu
       : await nearest(ctx.db, search, [...summaryColumns, 'timeZone']);
 
   return {
-    ...mapPage(toPage(venues, limit, keyOf), (venue) => ({
-      ...withCover(ctx, venue),
-      distanceKm: Math.round(distanceKm(search, venue) * 1000) / 1000,
-    })),
+    ...mapPage(toPage(venues, limit, keyOf), (venue) =>
+      Object.assign(withCover(ctx, venue), {
+        distanceKm: Math.round(distanceKm(search, venue) * 1000) / 1000,
+      }),
+    ),
     localNow: toLocal(ctx.now, venues[0]?.timeZone ?? (await zoneAround(ctx.db, search))),
   };
 };

@@ -15,7 +15,8 @@ export const summaryColumns = [
   'photoIds',
 ] as const;
 
-export const withCover = <T extends { photoIds: string[] }>(ctx: Context, venue: T) => ({
-  ...venue,
-  photos: venue.photoIds.slice(0, 1).map((id) => photoUrl(ctx, id, 'card')),
-});
+/** Adds to the row itself: copying a page of them shows in Discover's profile. */
+export const withCover = <T extends { photoIds: string[] }>(ctx: Context, venue: T) =>
+  Object.assign(venue, {
+    photos: venue.photoIds.slice(0, 1).map((id) => photoUrl(ctx, id, 'card')),
+  });
