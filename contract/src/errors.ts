@@ -62,7 +62,6 @@ export const refusals = {
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof refusals;
-export const errorCodes = Object.keys(refusals) as ErrorCode[];
 
 export const refusalBody = z.object({
   code: z.string(),

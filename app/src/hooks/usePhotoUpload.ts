@@ -11,7 +11,7 @@ export function usePhotoUpload(onUploaded: (url: string) => void) {
   const [uploadPhoto] = useUploadPhotoMutation();
   const [waiting, setWaiting] = useState(0);
 
-  const { run, busy, offline } = useAction(async (max: number) => {
+  const { run } = useAction(async (max: number) => {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
       allowsMultipleSelection: max > 1,
@@ -32,5 +32,5 @@ export function usePhotoUpload(onUploaded: (url: string) => void) {
     }
   });
 
-  return { pick: run, waiting, busy, offline };
+  return { pick: run, waiting };
 }

@@ -24,7 +24,7 @@ interface Scheduled {
   cancelled: boolean;
 }
 
-export type EventPhase = 'upcoming' | 'running' | 'over' | 'cancelled';
+type EventPhase = 'upcoming' | 'running' | 'over' | 'cancelled';
 
 /** Names go on and off the list only while the event is `upcoming`. */
 export function eventPhase({ startsAt, cancelled }: Scheduled, now: Date): EventPhase {

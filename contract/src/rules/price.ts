@@ -1,6 +1,6 @@
 import { limits } from '../limits';
 
-export type PriceProblem = 'unreadable' | 'ambiguous' | 'tooHigh';
+type PriceProblem = 'unreadable' | 'ambiguous' | 'tooHigh';
 
 const WHOLE = /^\d+$/;
 const WITH_CENTS = /^(\d*[.,]|[1-9]\d{0,2}(\.\d{3})+,|[1-9]\d{0,2}(,\d{3})+\.)(\d{0,2})$/;

@@ -10,12 +10,11 @@ interface Props extends Pick<DateTimePickerProps, 'mode' | 'minDate' | 'maxDate'
   value: string | null | undefined;
   onChange: (value: string) => void;
   error?: string;
-  hint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Looks like a text field, and opens the phone's own date or time picker. */
-export function DateTimeField({ label, value, onChange, error, hint, style, ...range }: Props) {
+export function DateTimeField({ label, value, onChange, error, style, ...range }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { DateTimePicker } = useDevice();
@@ -42,7 +41,7 @@ export function DateTimeField({ label, value, onChange, error, hint, style, ...r
           {shown}
         </Text>
       </Touchable>
-      <FieldNote error={error} hint={hint} />
+      <FieldNote error={error} />
       {picking && (
         <DateTimePicker
           {...range}

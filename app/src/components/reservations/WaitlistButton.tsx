@@ -13,7 +13,7 @@ import { Button, useToast } from '../ui';
 type Target =
   { eventId: string } | { venueId: string; date: string; slot: string; partySize: number };
 
-interface Props extends Pick<ComponentProps<typeof Button>, 'size' | 'flex'> {
+interface Props extends Pick<ComponentProps<typeof Button>, 'size'> {
   target: Target;
   /** For one of several in a list, each beside its slot. */
   brief?: boolean;

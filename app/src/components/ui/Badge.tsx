@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '../../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -9,14 +9,13 @@ interface Props {
   tone?: Tone;
   icon?: IconName;
   size?: 'sm' | 'md';
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ title, tone = 'neutral', icon, size = 'md', style }: Props) {
+export function Badge({ title, tone = 'neutral', icon, size = 'md' }: Props) {
   const { text, background } = useTheme().tones[tone];
   const small = size === 'sm';
   return (
-    <View style={[styles.hug, style]}>
+    <View style={styles.hug}>
       <View style={[styles.pill, small && styles.small, { backgroundColor: background }]}>
         {icon && <Icon name={icon} size={small ? 12 : 14} color={text} />}
         <Text variant={small ? 'micro' : 'captionStrong'} color={text}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '../../utils/theme';
+import { space } from '../../utils/theme';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 
@@ -8,19 +8,18 @@ const EMPTY_BAR = 4;
 interface Props {
   /** What the chart shows, figures included: a screen reader hears only this. */
   label: string;
-  bars: readonly { value: number; caption?: string; highlight?: boolean; tone?: Tone }[];
+  bars: readonly { value: number; caption?: string; highlight?: boolean }[];
   max?: number;
   height?: number;
-  onFill?: boolean;
 }
 
-export function BarChart({ label, bars, max = 0, height = 64, onFill }: Props) {
-  const { colors, tones } = useTheme();
+export function BarChart({ label, bars, max = 0, height = 64 }: Props) {
+  const { colors } = useTheme();
   const top = Math.max(max, ...bars.map((bar) => bar.value)) || 1;
   const anyHighlight = bars.some((bar) => bar.highlight);
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
-      {bars.map(({ value, caption, highlight, tone = 'brand' }, index) => {
+      {bars.map(({ value, caption, highlight }, index) => {
         const strength = anyHighlight && !highlight ? 0.45 : 1;
         return (
           <View key={index} style={styles.column}>
@@ -31,19 +30,14 @@ export function BarChart({ label, bars, max = 0, height = 64, onFill }: Props) {
                   {
                     height: Math.max(EMPTY_BAR, (value / top) * height),
                     opacity: value > 0 ? strength : 0.2,
-                    backgroundColor: onFill ? colors.onFill : tones[tone].solid,
+                    backgroundColor: colors.brand,
                   },
                 ]}
               />
             </View>
             {!!caption && (
               <View style={styles.caption}>
-                <Text
-                  variant="micro"
-                  tone={onFill ? 'onFill' : 'secondary'}
-                  align="center"
-                  maxFontSizeMultiplier={1.2}
-                >
+                <Text variant="micro" tone="secondary" align="center" maxFontSizeMultiplier={1.2}>
                   {caption}
                 </Text>
               </View>

@@ -28,7 +28,6 @@ interface Props {
   disabled?: boolean;
   flex?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Button({
@@ -42,7 +41,6 @@ export function Button({
   disabled,
   flex,
   style,
-  testID,
 }: Props) {
   const { buttons, colors } = useTheme();
   const styles = useStyles();
@@ -71,7 +69,6 @@ export function Button({
         onPress();
       }}
       style={[styles.target, { borderRadius: corner }, flex && styles.flex, style]}
-      testID={testID}
     >
       <View>
         {look && (

@@ -14,7 +14,6 @@ interface Props {
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
-  testID?: string;
 }
 
 export function Chip({
@@ -26,7 +25,6 @@ export function Chip({
   selected,
   role = selected === undefined ? 'button' : 'radio',
   disabled,
-  testID,
 }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -43,7 +41,6 @@ export function Chip({
         onPress();
       }}
       style={styles.target}
-      testID={testID}
     >
       <View style={[styles.pill, selected && styles.selected, disabled && styles.disabled]}>
         {icon && <Icon name={icon} size={16} color={selected || disabled ? ink : colors.link} />}

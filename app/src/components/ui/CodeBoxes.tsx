@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FieldNote } from './FieldNote';
 import { Row, Stack } from './Stack';
@@ -24,8 +23,6 @@ interface Props {
   kind?: keyof typeof kinds;
   error?: string;
   autoFocus?: boolean;
-  editable?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 /** One unseen input lies over the boxes, so that paste, autofill and screen readers work as usual. */

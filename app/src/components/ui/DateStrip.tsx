@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layout, space } from '../../utils/theme';
@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 
 const CARD_WIDTH = 60;
 
-export interface DateStripDay {
+interface DateStripDay {
   value: string;
   weekday: string;
   day: string;
@@ -30,10 +30,9 @@ interface Props {
   onChange: (value: string) => void;
   /** A last card, which opens a calendar for later days. */
   more?: { title: string; onPress: () => void };
-  trailing?: ReactNode;
 }
 
-export function DateStrip({ label, days, value, onChange, more, trailing }: Props) {
+export function DateStrip({ label, days, value, onChange, more }: Props) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
@@ -105,7 +104,6 @@ export function DateStrip({ label, days, value, onChange, more, trailing }: Prop
           </Text>
         </Touchable>
       )}
-      {trailing}
     </ScrollView>
   );
 }

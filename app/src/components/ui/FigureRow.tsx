@@ -5,7 +5,7 @@ import { isLargeText } from './isLargeText';
 import { Text, type TextTone } from './Text';
 import { makeStyles } from './ThemeProvider';
 
-export interface Figure {
+interface Figure {
   value: string;
   caption: string;
   icon?: IconName;

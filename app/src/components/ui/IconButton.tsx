@@ -16,7 +16,6 @@ interface Props {
   dot?: boolean;
   loading?: boolean;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({

@@ -15,19 +15,9 @@ interface Props extends RowContentProps {
   disabled?: boolean;
   /** Lies outside the pressable area, so it may hold buttons. */
   trailing?: ReactNode;
-  testID?: string;
 }
 
-export function PanelRow({
-  value,
-  onPress,
-  label,
-  selected,
-  disabled,
-  trailing,
-  testID,
-  ...row
-}: Props) {
+export function PanelRow({ value, onPress, label, selected, disabled, trailing, ...row }: Props) {
   const choice = selected !== undefined;
   const content = (
     <RowContent {...row} value={value}>
@@ -43,7 +33,7 @@ export function PanelRow({
   );
 
   return (
-    <Row gap="none" testID={testID}>
+    <Row gap="none">
       {onPress ? (
         <Touchable
           role={choice ? 'radio' : 'button'}

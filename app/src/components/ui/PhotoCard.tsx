@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../utils/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -14,11 +14,9 @@ interface Props {
   icon?: IconName;
   aspectRatio?: number;
   topLeft?: ReactNode;
-  bottomLeft?: ReactNode;
   /** `topRight` and `footer` lie outside the pressable area, so they may hold buttons. */
   topRight?: ReactNode;
   footer?: ReactNode;
-  style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
 }
@@ -30,21 +28,18 @@ export function PhotoCard({
   icon,
   aspectRatio = 2,
   topLeft,
-  bottomLeft,
   topRight,
   footer,
-  style,
   testID,
   children,
 }: Props) {
   return (
-    <Card padding="none" gap="none" style={style} testID={testID}>
+    <Card padding="none" gap="none" testID={testID}>
       <Touchable label={label} onPress={() => onPress()}>
         <View>
           <Photo uri={uri} icon={icon} style={[styles.photo, { aspectRatio }]} />
           <View style={[StyleSheet.absoluteFill, styles.overlay]}>
             <Row wrap>{topLeft}</Row>
-            <Row wrap>{bottomLeft}</Row>
           </View>
         </View>
         <Stack gap="xxs" style={styles.body}>
@@ -59,7 +54,7 @@ export function PhotoCard({
 
 const styles = StyleSheet.create({
   photo: { borderTopLeftRadius: radius.lg - 1, borderTopRightRadius: radius.lg - 1 },
-  overlay: { padding: space.sm, justifyContent: 'space-between' },
+  overlay: { padding: space.sm },
   body: { paddingHorizontal: space.md, paddingVertical: 14 },
   corner: { position: 'absolute', top: 10, right: 10 },
   footer: {

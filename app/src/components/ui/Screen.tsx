@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, space, type Space } from '../../utils/theme';
@@ -17,14 +17,11 @@ interface Props extends TopBarProps {
   /** No top bar, top inset or banner: the screen draws its own header. */
   bare?: boolean;
   scroll?: boolean;
-  /** Gives a screen that does not scroll the padding of one that does. */
-  padded?: boolean;
   gap?: Space;
   refreshing?: boolean;
   onRefresh?: () => void;
   footer?: ReactNode;
   background?: 'wash' | 'blobs';
-  scrollRef?: Ref<ScrollView>;
   testID?: string;
   children?: ReactNode;
 }
@@ -44,13 +41,11 @@ export function Screen({
   large,
   bare,
   scroll,
-  padded,
   gap = 'lg',
   refreshing = false,
   onRefresh,
   footer,
   background,
-  scrollRef,
   testID,
   children,
   ...bar
@@ -93,7 +88,6 @@ export function Screen({
       )}
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.grow, padding]}
           refreshControl={
@@ -110,7 +104,7 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.body, padded && padding]}>{children}</View>
+        <View style={styles.body}>{children}</View>
       )}
       {!!footer && <StickyBar>{footer}</StickyBar>}
     </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { makeStyles } from './ThemeProvider';
@@ -11,16 +11,14 @@ interface Props extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
   trailing?: ReactNode;
-  style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, trailing, style, ...input }: Props) {
+export function SearchField({ label, trailing, ...input }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { ring, inputProps } = useFocusRing(input);
   return (
-    <View style={[styles.pill, ring, style]}>
+    <View style={[styles.pill, ring]}>
       <Icon name="search" tone="link" />
       <TextInput
         role="searchbox"

@@ -1,4 +1,4 @@
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useEffect } from 'react';
 import Animated, {
@@ -17,10 +17,9 @@ interface Props {
   width?: DimensionValue;
   height?: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({ width = '100%', height = 14, radius = 8, style }: Props) {
+export function Skeleton({ width = '100%', height = 14, radius = 8 }: Props) {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -30,11 +29,7 @@ export function Skeleton({ width = '100%', height = 14, radius = 8, style }: Pro
   return (
     <Animated.View
       aria-hidden
-      style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.sunken },
-        style,
-        pulse,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.sunken }, pulse]}
     />
   );
 }

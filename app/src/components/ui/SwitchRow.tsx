@@ -12,11 +12,10 @@ const TRAVEL = 20;
 interface Props extends RowContentProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch: one large target, and one stop for a screen reader. */
-export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
+export function SwitchRow({ value, onChange, ...row }: Props) {
   const styles = useStyles();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? TRAVEL : 0, { duration: motion.fast }) }],
@@ -27,12 +26,10 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
       label={row.title}
       accessibilityHint={row.subtitle}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => {
         haptics.select();
         onChange(!value);
       }}
-      style={disabled && styles.disabled}
     >
       <RowContent {...row}>
         <View style={[styles.track, value && styles.on]}>
@@ -58,5 +55,4 @@ const useStyles = makeStyles(({ colors, gradients, radius, shadows }) => ({
     backgroundColor: colors.onFill,
     boxShadow: shadows.card,
   },
-  disabled: { opacity: 0.5 },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { Tone } from '../../utils/theme';
 import { Icon, type IconName } from './Icon';
@@ -14,17 +14,15 @@ type Props = OptionalPress & {
   /** Below the perforation and outside the pressable area, so it may hold buttons. */
   stub: ReactNode;
   footer?: { title: string; icon?: IconName; tone?: Tone } | null;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
   children: ReactNode;
 };
 
-export function Ticket({ stub, footer, style, testID, children, ...press }: Props) {
+export function Ticket({ stub, footer, children, ...press }: Props) {
   const { colors, tones } = useTheme();
   const styles = useStyles();
   const strip = tones[footer?.tone ?? 'brand'];
   return (
-    <View style={style} testID={testID}>
+    <View>
       <View style={[styles.half, styles.upper]}>
         <PressArea {...press} style={styles.section}>
           {children}

@@ -6,7 +6,7 @@ export interface PickedPhoto {
   fileName?: string | null;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   text: string;
