@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
+import { itemsOf } from '../../services/api';
 import { useListVenueEventsInfiniteQuery } from '../../services/api/events';
 import { Button, Card, SectionHeader, Stack, Text } from '../ui';
 import { EventBadges } from './EventBadges';
@@ -16,7 +17,7 @@ export function VenueEvents({ venueId }: { venueId: string }) {
   const navigation = useNavigation();
   const now = useNow();
   const query = useListVenueEventsInfiniteQuery({ id: venueId, limit: AT_A_TIME });
-  const events = query.currentData?.pages.flatMap(({ items }) => items) ?? [];
+  const events = itemsOf(query.currentData);
   if (events.length === 0) return null;
 
   return (

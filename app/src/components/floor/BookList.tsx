@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatDay } from '../../utils/format';
 import { searchWords } from '../../utils/nameSearch';
-import { QueryView, usePullToRefresh } from '../query';
-import { dataToShow, type Query } from '../query/QueryView';
+import { dataToShow, QueryView, usePullToRefresh, type Query } from '../query';
 import {
   Button,
   EmptyState,

@@ -2,15 +2,12 @@ import type { Notification } from '@partiu/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useMe } from '../../hooks/useMe';
+import { itemsOf, type Paged } from '../../services/api';
 import { useMarkNotificationsReadMutation } from '../../services/api/account';
-import type { Query } from '../query/QueryView';
+import type { Query } from '../query';
 
 /** Marks the list as read on the server, and remembers for this visit which rows were new. */
-export function useReadOnOpen({
-  data,
-  error,
-  isFetching,
-}: Query<{ pages: { items: Notification[] }[] }>) {
+export function useReadOnOpen({ data, error, isFetching }: Query<Paged<Notification>>) {
   const [markRead] = useMarkNotificationsReadMutation();
   // Unread rows are always the newest, so this count finds those on pages that load later, already read.
   const [unreadAtOpen] = useState(useMe()?.unreadNotifications ?? 0);
@@ -21,9 +18,9 @@ export function useReadOnOpen({
 
   useEffect(() => {
     if (!isCurrent || !data) return;
-    const unread = data.pages.flatMap(({ items }) =>
-      items.filter(({ read }) => !read).map(({ id }) => id),
-    );
+    const unread = itemsOf(data)
+      .filter(({ read }) => !read)
+      .map(({ id }) => id);
     const [newest] = unread;
     if (!newest || newest === lastMarked.current) return;
     lastMarked.current = newest;

@@ -23,15 +23,13 @@ export function dataToShow<Data>(query: Query<Data>, keepPrevious?: boolean) {
 interface Props<Data> {
   query: Query<Data>;
   skeleton?: ReactNode;
-  /** While new arguments load, shows the last answer in place of the skeleton. */
-  keepPrevious?: boolean;
   /** For content that is a whole screen: the other states are drawn in a `Screen` with these props. */
   screen?: ComponentProps<typeof Screen>;
   children: (data: Data) => ReactNode;
 }
 
-export function QueryView<Data>({ query, skeleton, keepPrevious, screen, children }: Props<Data>) {
-  const data = dataToShow(query, keepPrevious);
+export function QueryView<Data>({ query, skeleton, screen, children }: Props<Data>) {
+  const data = dataToShow(query);
   if (data !== undefined) return children(data);
 
   const state =

@@ -1,3 +1,4 @@
-export { PagedList, usePagedList } from './PagedList';
-export { QueryView } from './QueryView';
+export { PagedList } from './PagedList';
+export { dataToShow, QueryView, type Query } from './QueryView';
+export { usePagedList } from './usePagedList';
 export { usePullToRefresh } from './usePullToRefresh';

@@ -1,5 +1,6 @@
 import type { EventSummary, Reservation } from '@partiu/contract';
 import { useMemo } from 'react';
+import { itemsOf } from '../../services/api';
 import { useListMyEventsInfiniteQuery } from '../../services/api/events';
 import { useListReservationsInfiniteQuery } from '../../services/api/reservations';
 
@@ -16,7 +17,7 @@ function interleave(lists: Pages[], direction: 1 | -1) {
     pages.slice(-1).flatMap(({ items, nextCursor }) => (nextCursor ? items.slice(-1) : [])),
   );
   return lists
-    .flatMap(({ pages }) => pages.flatMap(({ items }) => items))
+    .flatMap(itemsOf)
     .filter((plan) => edges.every((edge) => order(plan, edge) <= 0))
     .sort(order);
 }

@@ -7,6 +7,7 @@ import { NotFoundState } from '../../components/shell/NotFoundState';
 import { Screen, useToast } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import type { ScreenProps } from '../../navigation/types';
+import { itemsOf } from '../../services/api';
 import { useListReviewsInfiniteQuery, useReplyToReviewMutation } from '../../services/api/account';
 
 export function ReviewReplyScreen({ route, navigation }: ScreenProps<'ReviewReply'>) {
@@ -15,9 +16,7 @@ export function ReviewReplyScreen({ route, navigation }: ScreenProps<'ReviewRepl
   const toast = useToast();
   const venue = useManagedVenue();
   const query = useListReviewsInfiniteQuery({ id: venue.id });
-  const review = query.currentData?.pages
-    .flatMap(({ items }) => items)
-    .find((item) => item.id === id);
+  const review = itemsOf(query.currentData).find((item) => item.id === id);
   const [replyToReview] = useReplyToReviewMutation();
   const form = useSubmitForm({
     schema: endpoints.replyToReview.input,

@@ -1,5 +1,5 @@
 import { endpoints, type VenueSummary } from '@partiu/contract';
-import { api, pagedRead, read, write } from '.';
+import { api, itemsOf, pagedRead, read, write } from '.';
 
 const discoverApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -38,7 +38,6 @@ export function selectVenueCard(
     ...searches.map((args) => searchVenues.select(args)(state)),
   ]
     .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
-    .flatMap(({ data }) => data?.pages ?? [])
-    .flatMap(({ items }) => items)
+    .flatMap(({ data }) => itemsOf(data))
     .find((venue) => venue.id === id);
 }

@@ -1,5 +1,5 @@
 import { endpoints, type DoorEntry, type EventDetail, type EventSummary } from '@partiu/contract';
-import { api, pagedRead, read, write } from '.';
+import { api, itemsOf, pagedRead, read, write } from '.';
 import type { Lifecycle } from './keepOffline';
 
 type ApiState = Parameters<typeof api.util.selectCachedArgsForQuery>[0];
@@ -35,7 +35,7 @@ export function selectListedEvent(state: ApiState, id: string): EventSummary | u
         .map((args) => eventReads.endpoints[list].select(args as never)(state)),
     )
     .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
-    .flatMap(({ data }) => data?.pages.flatMap(({ items }) => items) ?? [])
+    .flatMap(({ data }) => itemsOf(data))
     .find((event) => event.id === id);
 }
 

@@ -1,5 +1,5 @@
 import { endpoints } from '@partiu/contract';
-import { api, pagedRead, read, write } from '.';
+import { api, itemsOf, pagedRead, read, write } from '.';
 
 const tickets = { tags: ['reservations'], keepOffline: true } as const;
 const upcoming = { when: 'upcoming' } as const;
@@ -18,10 +18,8 @@ export const { useListSlotsQuery, useListReservationsInfiniteQuery, useListWaitl
 /** Until its own answer comes it is the list's copy, so a ticket opens at once, and with no signal. */
 export function useReservation(id: string) {
   const query = reads.useGetReservationQuery({ id });
-  const listed = reads.endpoints.listReservations
-    .useInfiniteQueryState(upcoming)
-    .currentData?.pages.flatMap(({ items }) => items)
-    .find((reservation) => reservation.id === id);
+  const list = reads.endpoints.listReservations.useInfiniteQueryState(upcoming);
+  const listed = itemsOf(list.currentData).find((reservation) => reservation.id === id);
   return { ...query, currentData: query.currentData ?? listed };
 }
 

@@ -8,7 +8,7 @@ import { layout, space } from '../../../utils/theme';
 import { VenueEvents } from '../../events/VenueEvents';
 import { RouteSheet } from '../../location/RouteSheet';
 import { ReportSheet } from '../../moderation/ReportSheet';
-import { QueryView, type Query } from '../../query/QueryView';
+import { QueryView, type Query } from '../../query';
 import { IconButton, Row, SkeletonList, Stack, Text } from '../../ui';
 import { kindAndDistrict } from '../venueText';
 import { QuickActions } from './QuickActions';

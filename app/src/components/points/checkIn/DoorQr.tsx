@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { beats } from '../../../services/api';
 import { radius } from '../../../utils/theme';
-import { QueryView, type Query } from '../../query/QueryView';
+import { QueryView, type Query } from '../../query';
 import { Button, Skeleton } from '../../ui';
 import { RotatingQr, type QrBatch } from './RotatingQr';
 
