@@ -1,4 +1,4 @@
-import { aPerson } from '../support/factories';
+import { aPerson, people } from '../support/factories';
 import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
 import { button, field, tab, text } from './support/steps';
@@ -77,6 +77,24 @@ test("a no-show marked in the day book counts in the week's figures at once", as
   await button(page.getByRole('dialog'), /no-show/i).click();
   await tab(page, 'Tonight').click();
   await expect(chart).toHaveAccessibleName(/: 1$/);
+});
+
+test('a reason being typed on Tonight outlives the arrival of sooner requests', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, guest, book } = await aHouse(server);
+  const { id } = await book({ slot: '21:00' });
+  const page = await openPhone({ as: owner, path: 'manage' });
+  await button(page, 'Decline').click();
+  await field(page, 'Reason (optional)').fill('Festa fechada');
+
+  for (const other of await people(server, 2)) await book({ slot: '19:00' }, other);
+  await expect(page.getByTestId('request')).toHaveCount(3);
+  await button(page, 'Decline request').click();
+  await expect
+    .poll(() => guest.getReservation({ id }))
+    .toMatchObject({ status: 'declined', reason: 'Festa fechada' });
 });
 
 test('the day book marks an arrival, undoes it, and closes a slot or the rest of the night', async ({

@@ -1,4 +1,5 @@
 import type { Booking } from '@partiu/contract';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { formatAge, formatDate, formatDay } from '../../utils/format';
 import { AfterMidnightNote } from '../reservations/AfterMidnightNote';
@@ -6,11 +7,17 @@ import { Badge, Card, Notice, Row, Text } from '../ui';
 import { AnswerButtons } from './AnswerButtons';
 import { GuestSummary } from './GuestSummary';
 
-export function RequestCard({ booking, today }: { booking: Booking; today?: string }) {
+interface Props {
+  booking: Booking;
+  today?: string;
+  ignoresTaps: boolean;
+}
+
+export function RequestCard({ booking, today, ignoresTaps }: Props) {
   const now = useNow();
   const { id, date, slot, note, createdAt } = booking;
   return (
-    <Card testID="request">
+    <Card testID="request" style={ignoresTaps && styles.untouchable}>
       <Row wrap justify="space-between">
         <Badge
           icon="time"
@@ -29,3 +36,5 @@ export function RequestCard({ booking, today }: { booking: Booking; today?: stri
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

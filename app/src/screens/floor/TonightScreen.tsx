@@ -1,22 +1,21 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { CrowdButtons } from '../../components/crowd/CrowdButtons';
+import { NextRequests } from '../../components/floor/NextRequests';
 import { NightCard } from '../../components/floor/NightCard';
-import { RequestCard } from '../../components/floor/RequestCard';
 import { TonightsEvents } from '../../components/floor/TonightsEvents';
 import { useWaitingRequests } from '../../components/floor/useWaitingRequests';
 import { WeeksChart } from '../../components/floor/WeeksChart';
 import { Bell } from '../../components/notifications/Bell';
 import { QueryView, usePullToRefresh } from '../../components/query';
-import { IconButton, Notice, Screen, SectionHeader, Skeleton, Stack } from '../../components/ui';
+import { IconButton, Notice, Screen, Skeleton } from '../../components/ui';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { openTab } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
+import { itemsOf } from '../../services/api';
 import { useListWeekFiguresQuery } from '../../services/api/floor';
 import { useGetVenueQuery } from '../../services/api/venues';
 import { radius } from '../../utils/theme';
-
-const REQUESTS_SHOWN = 2;
 
 export function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
   const { t } = useTranslation();
@@ -57,22 +56,7 @@ export function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
       </QueryView>
       <CrowdButtons />
       {night && <TonightsEvents events={night.events} />}
-      {night && (
-        <Stack>
-          <SectionHeader
-            title={t('floor.requests.title')}
-            subtitle={t('floor.requests.waiting', { count: night.waitingRequests })}
-            action={
-              night.waitingRequests > REQUESTS_SHOWN
-                ? { title: t('floor.tonight.seeAll'), onPress: () => openTab('Requests') }
-                : undefined
-            }
-          />
-          {requests.currentData?.pages[0]?.items.slice(0, REQUESTS_SHOWN).map((booking) => (
-            <RequestCard key={booking.id} booking={booking} today={night.date} />
-          ))}
-        </Stack>
-      )}
+      {night && <NextRequests night={night} requests={itemsOf(requests.currentData)} />}
       {night && role === 'owner' && (
         <QueryView query={weeks} skeleton={<Skeleton height={220} radius={radius.lg} />}>
           {({ items }) => <WeeksChart weeks={items} />}
