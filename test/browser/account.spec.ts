@@ -2,7 +2,17 @@ import { readFile } from 'node:fs/promises';
 import { aPerson } from '../support/factories';
 import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
-import { button, codeSentTo, field, tab, text } from './support/steps';
+import {
+  button,
+  codeSentTo,
+  field,
+  radio,
+  sheet,
+  stored,
+  tab,
+  text,
+  toggle,
+} from './support/steps';
 
 test.beforeEach(({ server }) => server.clock.set('2027-03-05T12:00-03:00'));
 
@@ -21,11 +31,11 @@ test('the profile, the e-mail switch, the language and the appearance outlast a 
   await button(phone, 'Save').click();
   await expect(phone.getByRole('heading', { name: 'Aninha' })).toBeVisible();
 
-  await phone.getByRole('switch', { name: 'E-mail updates' }).click();
+  await toggle(phone, 'E-mail updates').click();
   await button(phone, /^Appearance/).click();
-  await phone.getByRole('radio', { name: 'Dark' }).click();
+  await radio(phone, 'Dark').click();
   await button(phone, /^Language/).click();
-  await phone.getByRole('radio', { name: 'Português' }).click();
+  await radio(phone, 'Português').click();
   await expect
     .poll(() => ana.getMe())
     .toMatchObject({
@@ -34,11 +44,11 @@ test('the profile, the e-mail switch, the language and the appearance outlast a 
       mailEnabled: false,
       language: 'pt-BR',
     });
-  await expect(phone.getByRole('dialog')).toHaveCount(0);
+  await expect(sheet(phone)).toHaveCount(0);
 
   await phone.reload();
   await expect(button(phone, 'Aparência, Escura')).toBeVisible();
-  await expect(phone.getByRole('switch', { name: 'Avisos por e-mail' })).not.toBeChecked();
+  await expect(toggle(phone, 'Avisos por e-mail')).not.toBeChecked();
 });
 
 test('an owner goes from Account to the venue side, and back', async ({ server, openPhone }) => {
@@ -93,9 +103,7 @@ test('deleting in the app asks first, cancels the table and wipes the phone', as
   expect(await accountsOf(server, guest)).toEqual([]);
   expect(await slots()).toMatchObject({ '20:00': 'free' });
   for (const trace of [guest.email, guest.token])
-    await expect
-      .poll(() => phone.evaluate(() => JSON.stringify(localStorage)))
-      .not.toContain(trace);
+    await expect.poll(() => stored(phone)).not.toContain(trace);
 });
 
 test('the web page deletes an account without the app, given the right code', async ({
@@ -126,7 +134,7 @@ test('signing out everywhere also signs out the other phone', async ({ server, o
   await expect(tab(lost, 'Discover')).toBeVisible();
   const phone = await openPhone({ as: ana, path: 'account' });
   await button(phone, 'Sign out everywhere').click();
-  await button(phone.getByRole('dialog'), 'Sign out everywhere').click();
+  await button(sheet(phone), 'Sign out everywhere').click();
   await expect(text(phone, 'Your night starts here')).toBeVisible();
   await lost.reload();
   await expect(text(lost, 'Your night starts here')).toBeVisible();

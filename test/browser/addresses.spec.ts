@@ -1,6 +1,6 @@
 import { aPerson, aVenue, PAULISTA } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, field, text } from './support/steps';
+import { button, field, radio, stored, text } from './support/steps';
 
 const home = {
   label: 'Home',
@@ -10,9 +10,8 @@ const home = {
   city: 'São Paulo',
   state: 'SP',
 };
-const choice = (page, name) => page.getByRole('radio', { name });
 
-test('acceptance 2: a CEP fills in the address, which saves and becomes active', async ({
+test('a CEP fills in the address, which saves and becomes active', async ({
   server,
   openPhone,
 }) => {
@@ -30,7 +29,7 @@ test('acceptance 2: a CEP fills in the address, which saves and becomes active',
   await field(page, 'Label').fill('Home');
   await button(page, 'Save address').click();
 
-  await expect(choice(page, /^Home, Avenida Paulista, 1000/)).toBeChecked();
+  await expect(radio(page, /^Home, Avenida Paulista, 1000/)).toBeChecked();
   expect((await ana.getMe()).activeAddress).toMatchObject(home);
 });
 
@@ -50,11 +49,11 @@ test('an unknown CEP leads to the manual form, and a city centre must be accepte
   await button(page, 'Save address').click();
   await button(page, 'Not now').click();
 
-  await expect(choice(page, /^Home, Rua Um/)).not.toBeChecked();
+  await expect(radio(page, /^Home, Rua Um/)).not.toBeChecked();
   expect((await ana.getMe()).activeAddressId).toBeNull();
-  await choice(page, /^Home, Rua Um/).click();
+  await radio(page, /^Home, Rua Um/).click();
   await button(page, 'Use the centre').click();
-  await expect(choice(page, /^Home, Rua Um/)).toBeChecked();
+  await expect(radio(page, /^Home, Rua Um/)).toBeChecked();
 });
 
 test('an address off the map says why it is not active, until "I\'m here now"', async ({
@@ -74,7 +73,7 @@ test('an address off the map says why it is not active, until "I\'m here now"', 
   await button(page, "I'm here now").click();
   await expect(text(page, 'Position marked')).toBeVisible();
   await button(page, 'Save address').click();
-  await expect(choice(page, /^Home, Estrada/)).toBeChecked();
+  await expect(radio(page, /^Home, Estrada/)).toBeChecked();
   expect((await ana.getMe()).activeAddress).toMatchObject({
     lat: -21.1,
     state: 'MG',
@@ -120,7 +119,7 @@ test('with no account, a typed CEP shows what is near, also after a restart offl
   await field(page, 'CEP').fill('01310100');
   await expect(text(page, venue.name)).toBeVisible();
 
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(venue.id);
+  await expect.poll(() => stored(page)).toContain(venue.id);
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
   await expect(button(page, 'Near: Avenida Paulista')).toBeVisible();
@@ -141,11 +140,11 @@ test("the selector switches between an address and the phone's position", async 
   });
   const page = await openPhone({ as: ana, at: PAULISTA });
   await button(page, 'Near: Hotel').click();
-  await choice(page, 'Use my location').click();
+  await radio(page, 'Use my location').click();
   await expect(text(page, venue.name)).toBeVisible();
 
   await button(page, 'Near: My location').click();
-  await choice(page, /^Hotel/).click();
+  await radio(page, /^Hotel/).click();
   await expect(button(page, 'Near: Hotel')).toBeVisible();
   await expect(text(page, venue.name)).toBeHidden();
 });

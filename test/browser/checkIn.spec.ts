@@ -3,7 +3,7 @@ import { anEvent } from '../support/events';
 import { aPerson } from '../support/factories';
 import { aPlace, balanceOf, visit } from '../support/points';
 import { expect, qrOn, qrSaying, test } from './support/camera';
-import { button, field, tab, text } from './support/steps';
+import { button, field, radio, tab, text } from './support/steps';
 
 const scanner = { path: 'check-in', permissions: ['camera'] };
 
@@ -23,7 +23,7 @@ test('scans at two venues complete a challenge, and a repeat scan is refused', a
   const atBar = await openPhone({ as: bar.owner, path: 'manage/challenges' });
   await button(atBar, 'New challenge').click();
   await field(atBar, 'Challenge name').fill('Bar crawl');
-  await atBar.getByRole('radio', { name: 'Different venues' }).click();
+  await radio(atBar, 'Different venues').click();
   await button(atBar, 'Decrease: Target').click();
   await field(atBar, 'Points for finishing').fill('250');
   await button(atBar, 'Open challenge').click();
@@ -87,7 +87,7 @@ test("it keeps scanning after someone else's QR, and a code held in view is sent
   expect(scans).toHaveLength(1);
 
   await button(guest, 'Rate this place').click();
-  await expect(guest.getByRole('radio', { name: '5 stars' })).toBeVisible();
+  await expect(radio(guest, '5 stars')).toBeVisible();
 });
 
 test('the QR keeps turning on a phone with a wrong clock and no signal', async ({

@@ -1,7 +1,7 @@
 import { anEvent } from '../support/events';
 import { anEmail, aPerson, aVenue, kmNorthOf, PAULISTA, people } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, field, signInByMail, tab, text } from './support/steps';
+import { button, field, sheet, signInByMail, tab, text } from './support/steps';
 
 test.beforeEach(({ server }) => server.clock.set('2027-03-05T18:00-03:00'));
 
@@ -65,7 +65,7 @@ test('someone signed out signs in, comes back, and gives a full name for the doo
 
   await button(phone, /^Name and phone for the door/).click();
   await field(phone, /^Full name/).fill('Beatriz Conceição');
-  await button(phone.getByRole('dialog'), 'Confirm').click();
+  await button(sheet(phone), 'Confirm').click();
   await expect(button(phone, 'Leave list')).toBeVisible();
   expect((await owner.getDoorList({ id })).items).toMatchObject([
     { fullName: 'Beatriz Conceição' },

@@ -1,7 +1,7 @@
 import { aPerson, people } from '../support/factories';
 import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
-import { button, field, tab, text } from './support/steps';
+import { button, field, radio, sheet, tab, text } from './support/steps';
 
 test.beforeEach(({ server }) => server.clock.set('2027-03-05T18:00-03:00'));
 
@@ -14,7 +14,7 @@ test('a request for four is pending until the manager approves, and the guest ge
   await expect(text(manager, 'All answered')).toBeVisible();
 
   const guest = await openPhone({ as: house.guest, path: `venues/${house.venue.id}/reserve` });
-  await guest.getByRole('radio', { name: '20:00' }).click();
+  await radio(guest, '20:00').click();
   await button(guest, /^Increase/).click({ clickCount: 2 });
   await button(guest, /^Request for 4/).click();
   await expect(text(guest, /^Pending$/)).toBeVisible();
@@ -69,12 +69,12 @@ test("a no-show marked in the day book counts in the week's figures at once", as
   server.clock.set('2027-03-05T20:45-03:00');
   const page = await openPhone({ as: owner, path: 'manage' });
   const chart = page.getByRole('img', { name: /^No-shows/ });
-  await page.getByRole('radio', { name: 'No-shows' }).click();
+  await radio(page, 'No-shows').click();
   await expect(chart).toHaveAccessibleName(/: 0$/);
 
   await tab(page, 'Day book').click();
   await button(page, /^Ana Souza, 2 people/).click();
-  await button(page.getByRole('dialog'), /no-show/i).click();
+  await button(sheet(page), /no-show/i).click();
   await tab(page, 'Tonight').click();
   await expect(chart).toHaveAccessibleName(/: 1$/);
 });

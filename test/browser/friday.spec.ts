@@ -2,7 +2,7 @@ import { findDifferences } from '@partiu/server/ops/audit';
 import { anEvent } from '../support/events';
 import { aPerson, aVenue, PAULISTA } from '../support/factories';
 import { expect, qrOn, test } from './support/camera';
-import { button, field, tab, text } from './support/steps';
+import { button, checkbox, field, radio, tab, text, toggle } from './support/steps';
 
 test('a whole Friday, with an owner, a host and three guests', async ({
   server,
@@ -25,7 +25,7 @@ test('a whole Friday, with an owner, a host and three guests', async ({
 
   const owner = await openPhone({ as: ze, path: 'manage/tables' });
   await test.step('the owner turns on auto-approval and invites a host', async () => {
-    await owner.getByRole('switch', { name: /^Approve automatically/ }).click();
+    await toggle(owner, /^Approve automatically/).click();
     await button(owner, 'Save').click();
     await expect
       .poll(async () => (await ze.getVenue({ id: venue.id })).autoApproveUpTo)
@@ -41,7 +41,7 @@ test('a whole Friday, with an owner, a host and three guests', async ({
   const ana = await openPhone({ as: guests[0], at: PAULISTA });
   await test.step('Ana searches for a table, and is approved at once', async () => {
     await button(ana, 'Filters').click();
-    await ana.getByRole('switch', { name: 'Find a table' }).click();
+    await toggle(ana, 'Find a table').click();
     await button(ana, 'Show places').click();
     await button(ana, 'Reserve 20:00 at Bar do Zé').click();
     await button(ana, /for 2 · Today, 20:00$/).click();
@@ -52,7 +52,7 @@ test('a whole Friday, with an owner, a host and three guests', async ({
   await test.step('a phone booking fills the slot', async () => {
     await button(host, 'Take a booking').click();
     await field(host, "Guest's name").fill('Dona Célia');
-    await host.getByRole('radio', { name: '20:00' }).click();
+    await radio(host, '20:00').click();
     await button(host, 'Save booking').click();
     await expect(text(host, '2 of 2')).toBeVisible();
   });
@@ -63,7 +63,7 @@ test('a whole Friday, with an owner, a host and three guests', async ({
     permissions: ['camera'],
   });
   await test.step("Bia waits, and takes the place that Ana's cancel frees", async () => {
-    await expect(bia.getByRole('radio', { name: /^20:00/ })).toBeDisabled();
+    await expect(radio(bia, /^20:00/)).toBeDisabled();
     await button(bia, 'Tell me if a place opens').click();
     await expect(button(bia, 'Stop waiting')).toBeVisible();
 
@@ -105,7 +105,7 @@ test('a whole Friday, with an owner, a host and three guests', async ({
     await tab(host, 'Tonight').click();
     await expect(host.getByTestId('night')).toContainText('Tables arrived: 1 of 1');
     await button(host, /^Samba de Sexta/).click();
-    await host.getByRole('checkbox', { name: /Caio Prado/ }).click();
+    await checkbox(host, /Caio Prado/).click();
     await expect
       .poll(async () => (await ze.getDoorList({ id: party.id })).items)
       .toMatchObject([{ arrived: true }]);
@@ -125,7 +125,7 @@ test('a whole Friday, with an owner, a host and three guests', async ({
   await test.step('Bia reviews the night, and the owner replies', async () => {
     await bia.goto(`venues/${venue.id}`);
     await button(bia, 'Rate').click();
-    await bia.getByRole('radio', { name: '5 stars' }).click();
+    await radio(bia, '5 stars').click();
     await button(bia, 'Publish review').click();
     await expect(button(bia, 'Edit review')).toBeVisible();
 

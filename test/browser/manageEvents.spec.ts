@@ -3,14 +3,9 @@ import sharp from 'sharp';
 import { anEvent, eventNews } from '../support/events';
 import { aPerson, aVenue, people } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, field, pick, text } from './support/steps';
+import { button, checkbox, field, pickIn, text, toggle } from './support/steps';
 
 test.beforeEach(({ server }) => server.clock.set('2027-03-05T18:00-03:00'));
-
-async function choose(phone, label, value) {
-  await button(phone, new RegExp(`^${label}: `)).click();
-  await pick(phone, value);
-}
 
 test("an owner publishes an event on the venue's clock, with a poster and its own address", async ({
   server,
@@ -32,10 +27,10 @@ test("an owner publishes an event on the venue's clock, with a poster and its ow
   await button(phone, 'Add a photo').click();
   await (await chooser).setFiles({ name: 'poster.png', mimeType: 'image/png', buffer });
   await field(phone, 'Event name').fill('Baile da Madrugada');
-  await choose(phone, 'Date', '2027-03-05');
-  await choose(phone, 'Time', '17:00');
+  await pickIn(phone, 'Date', '2027-03-05');
+  await pickIn(phone, 'Time', '17:00');
   await expect(text(phone, 'That time has passed.')).toBeVisible();
-  await choose(phone, 'Time', '00:30');
+  await pickIn(phone, 'Time', '00:30');
   await expect(text(phone, 'early on Saturday, 6 March')).toBeVisible();
   await field(phone, /^Line-up/).fill('DJ Lua\n\n  MC Sol ');
   await field(phone, /^Capacity/).fill('120');
@@ -48,7 +43,7 @@ test("an owner publishes an event on the venue's clock, with a poster and its ow
     await field(phone, `Price ${position}`).fill(price);
   }
   await button(phone, 'Remove price 1').click();
-  await phone.getByRole('switch', { name: 'At the venue' }).click();
+  await toggle(phone, 'At the venue').click();
   await field(phone, 'CEP').fill('01310100');
   await expect(field(phone, 'Street')).toHaveValue('Avenida Paulista');
   await field(phone, 'Number').fill('1500');
@@ -80,7 +75,7 @@ test('an owner moves, duplicates and cancels an event, and its list is told', as
   await button(phone, 'Save').click();
   await expect(text(phone, 'There are already 2 people on the list.')).toBeVisible();
   await field(phone, /^Capacity/).fill('2');
-  await choose(phone, 'Time', '23:00');
+  await pickIn(phone, 'Time', '23:00');
   await expect(text(phone, 'Saving notifies the 2 people on the list.')).toBeVisible();
   await owner.updateEvent({ id, lineup: ['Booked on another phone'] });
   await button(phone, 'Save').click();
@@ -153,5 +148,5 @@ test('a host works a door of 2,000 names, which stays readable offline', async (
   await phone.route('**/api/**', (route) => route.abort());
   await phone.reload();
   await search.fill('joão');
-  await expect(phone.getByRole('checkbox', { name: 'João da Conceição' })).toBeChecked();
+  await expect(checkbox(phone, 'João da Conceição')).toBeChecked();
 });

@@ -4,15 +4,14 @@ import { PAULISTA } from '../support/factories';
 import { aReward, earn, visit } from '../support/points';
 import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
-import { button, field, tab, text } from './support/steps';
+import { button, field, radio, stored, tab, text } from './support/steps';
 
 const API = '**/api/**';
 const NEEDS_SIGNAL = 'You need a connection to do this.';
 const banner = (phone: Page) => text(phone, "You're offline. Showing what was saved.");
 const see = (phone: Page, words) => expect(text(phone, words).first()).toBeVisible();
 
-const expectKept = (phone: Page, words) =>
-  expect.poll(() => phone.evaluate(() => JSON.stringify(localStorage))).toContain(words);
+const expectKept = (phone: Page, words) => expect.poll(() => stored(phone)).toContain(words);
 
 /** The page itself stands for the installed app, so only the API goes away. */
 async function restartWithNoSignal(phone: Page) {
@@ -118,7 +117,7 @@ test('a review typed as the signal drops is kept, and goes out once it is back',
 }) => {
   const { guest, place } = await aRegular(server);
   const phone = await openPhone({ as: guest, path: `venues/${place.id}/review` });
-  await phone.getByRole('radio', { name: '4 stars' }).click();
+  await radio(phone, '4 stars').click();
   await field(phone, 'Comment (optional)').fill('Só não pega celular.');
   await phone.route(API, (route) => route.abort());
   await button(phone, 'Publish review').click({ force: true });

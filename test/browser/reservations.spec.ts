@@ -1,9 +1,8 @@
 import { aPerson, PAULISTA } from '../support/factories';
 import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
-import { button, field, pick, signInByMail, tab, text } from './support/steps';
+import { button, field, pick, radio, signInByMail, tab, text } from './support/steps';
 
-const radio = (page, name) => page.getByRole('radio', { name });
 const friday = (time) => `2027-03-05T${time}-03:00`;
 
 test.beforeEach(({ server }) => server.clock.set(friday('18:00')));

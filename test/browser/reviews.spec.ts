@@ -6,17 +6,16 @@ import { aPlace, visit } from '../support/points';
 import { ops } from '../support/production';
 import { aVisitor } from '../support/reviews';
 import { expect, test } from './support/fixtures';
-import { button, field, tab, text } from './support/steps';
+import { button, field, radio, sheet, tab, text } from './support/steps';
 
 async function aReview(server, place, author, stars, comment) {
   const guest = await aVisitor(server, place.owner, place, author);
   return guest.saveReview({ id: place.id, stars, comment });
 }
 
-const choose = (page: Page, name) => page.getByRole('radio', { name }).click();
 const summary = (page: Page) => page.getByTestId('rating-summary');
 
-test('check 12: Rate waits for a check-in, and a review moves the rating when made, edited and deleted', async ({
+test('Rate waits for a check-in, and a review moves the rating when made, edited and deleted', async ({
   server,
   openPhone,
 }) => {
@@ -32,7 +31,7 @@ test('check 12: Rate waits for a check-in, and a review moves the rating when ma
   await tab(phone, 'Reviews').click();
   await expect(summary(phone)).toContainText('2.0');
   await button(phone, 'Rate').click();
-  await choose(phone, '5 stars');
+  await radio(phone, '5 stars').click();
   await field(phone, 'Comment (optional)').fill('Chope <b>gelado</b> 🍺');
   await button(phone, 'Publish review').click();
   await expect(summary(phone)).toContainText(/3\.5.*2 reviews/);
@@ -40,12 +39,12 @@ test('check 12: Rate waits for a check-in, and a review moves the rating when ma
 
   await button(phone, 'Edit my review').click();
   await expect(field(phone, 'Comment (optional)')).toHaveValue('Chope <b>gelado</b> 🍺');
-  await choose(phone, '4 stars');
+  await radio(phone, '4 stars').click();
   await button(phone, 'Save').click();
   await expect(summary(phone)).toContainText(/3\.0.*2 reviews/);
 
   await button(phone, 'Edit my review').click();
-  await choose(phone, '1 star');
+  await radio(phone, '1 star').click();
   await button(phone, 'Delete review').click();
   await button(phone, 'Delete').click();
   await expect(summary(phone)).toContainText(/2\.0.*1 review/);
@@ -79,7 +78,7 @@ test('a blocked author is hidden until unblocked, and still counts in the rating
   await button(phone, 'Options for the review by Caio P.').click();
   await button(phone, /^Block Caio P\./).click();
   await button(phone, 'Block').click();
-  await expect(phone.getByRole('dialog')).toHaveCount(0);
+  await expect(sheet(phone)).toHaveCount(0);
   await expect(text(phone, 'Adorei.')).toBeVisible();
   await expect(text(phone, 'Detestei.')).toBeHidden();
   await expect(summary(phone)).toContainText(/3\.0.*2 reviews/);
@@ -104,9 +103,9 @@ test('reports of a review, a venue and an event reach the operator, who hides th
   const review = await aReview(server, place, 'Caio Prado', 1, 'Ganhe dinheiro em casa!');
   const phone = await openPhone({ as: await aPerson(server), path: `events/${event.id}` });
   async function sendReport(reason) {
-    await choose(phone, reason);
+    await radio(phone, reason).click();
     await button(phone, 'Send report').click();
-    await expect(phone.getByRole('dialog')).toHaveCount(0);
+    await expect(sheet(phone)).toHaveCount(0);
   }
 
   await button(phone, 'Report event').click();

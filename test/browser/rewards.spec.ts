@@ -1,7 +1,7 @@
 import { aPerson, PAULISTA } from '../support/factories';
 import { aPlace, aReward, balanceOf, earn } from '../support/points';
 import { expect, test } from './support/fixtures';
-import { button, field, text } from './support/steps';
+import { button, field, stored, text } from './support/steps';
 
 test('40 points do not buy a reward of 50, and the balance is unchanged', async ({
   server,
@@ -63,7 +63,7 @@ test('a code can be opened after a cold start with no signal', async ({ server, 
   const guest = await openPhone({ as: ana, path: 'rewards' });
   await expect(button(guest, 'Redeem: Chope')).toBeEnabled();
   for (const kept of [code, 'perGuestLimit'])
-    await expect.poll(() => guest.evaluate(() => JSON.stringify(localStorage))).toContain(kept);
+    await expect.poll(() => stored(guest)).toContain(kept);
 
   await guest.route('**/api/**', (route) => route.abort());
   await guest.reload();

@@ -1,23 +1,13 @@
 import { links } from '@partiu/contract';
 import { aPerson, aVenue } from '../support/factories';
+import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
-import { button, field, signInByMail, tab, text } from './support/steps';
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+import { button, field, signInByMail, stored, tab, text } from './support/steps';
 
 async function aTable(server) {
   server.clock.set('2027-03-05T18:00-03:00');
-  const [owner, guest] = [
-    await aPerson(server, 'Zé Carlos', 'en'),
-    await aPerson(server, 'Ana Souza', 'en'),
-  ];
-  const venue = await aVenue(owner);
-  const { id } = await guest.createReservation({
-    venueId: venue.id,
-    date: '2027-03-06',
-    slot: '20:00',
-    partySize: 2,
-  });
+  const { owner, guest, book } = await aHouse(server);
+  const { id } = await book({ date: '2027-03-06' });
   return { owner, guest, id };
 }
 

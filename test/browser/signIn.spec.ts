@@ -1,6 +1,6 @@
 import { aPerson } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, codeSentTo, field, signInByMail, tab, text } from './support/steps';
+import { button, checkbox, codeSentTo, field, signInByMail, tab, text } from './support/steps';
 
 test('a first sign-in ends on Discover, with the address prompt and no points', async ({
   server,
@@ -14,7 +14,7 @@ test('a first sign-in ends on Discover, with the address prompt and no points', 
   // Closing the app is no way round the name and the terms.
   await page.goto('/');
   await field(page, 'Your name').fill('Bia Lima');
-  await page.getByRole('checkbox', { name: /I am 18 or older/ }).click();
+  await checkbox(page, /I am 18 or older/).click();
   await button(page, "Let's go").click();
 
   await expect(text(page, "Add an address to see what's near you")).toBeVisible();

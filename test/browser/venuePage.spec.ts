@@ -1,6 +1,6 @@
 import { aPerson, aVenue, PAULISTA, people } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, tab, text } from './support/steps';
+import { button, radio, sheet, tab, text } from './support/steps';
 
 const scrollTo = (page, words) =>
   expect(async () => {
@@ -21,7 +21,7 @@ test('a crowd that the manager sets shows with its age, and lapses after three h
   const guest = await openPhone({ as: person, at: PAULISTA });
   await expect(text(guest, 'no recent update')).toBeVisible();
 
-  await manager.getByRole('radio', { name: 'High' }).click();
+  await radio(manager, 'High').click();
   await expect.poll(async () => (await owner.getVenue({ id })).crowd).toBe('high');
   await guest.clock.setSystemTime(server.clock.now());
   await button(guest, /^Bar do Zé/).click();
@@ -49,7 +49,7 @@ test("the page paints from the card's data, and a table for two tonight takes fo
   await expect(guest.getByRole('heading', { name: 'Bar do Zé' })).toBeVisible();
   answer();
   await button(guest, 'Reserve').click();
-  await guest.getByRole('radio', { name: '20:00' }).click();
+  await radio(guest, '20:00').click();
   await button(guest, /^Request for 2/).click();
   await expect
     .poll(async () => (await person.listReservations({})).items)
@@ -81,7 +81,7 @@ test('Route, WhatsApp and Share hand the right link to another app', async ({
   for (const app of ['Waze', 'Google Maps']) {
     await button(visitor, 'Route').click();
     await button(visitor, app).click();
-    await expect(visitor.getByRole('dialog')).toHaveCount(0);
+    await expect(sheet(visitor)).toHaveCount(0);
   }
   await button(visitor, 'WhatsApp').click();
   await button(visitor, 'Share').click();

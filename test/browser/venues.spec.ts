@@ -1,14 +1,10 @@
 import sharp from 'sharp';
 import { aPerson, aVenue, PAULISTA } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, field, pick, tab, text } from './support/steps';
+import { button, checkbox, field, pick, radio, sheet, tab, text } from './support/steps';
 
 const FRIDAY_EVENING = new Date('2027-03-05T18:00-03:00');
 const SATURDAY = '2027-03-06';
-
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
-const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const answer = (page, name) => button(page.getByRole('dialog'), name).click();
 
 async function choosePhotos(page, buttonName, colours) {
   const files = colours.map(async (background) => ({
@@ -26,7 +22,7 @@ async function choosePhotos(page, buttonName, colours) {
 test('an owner sets up a bar from nothing and publishes it', async ({ server, openPhone }) => {
   const page = await openPhone({ as: await aPerson(server), path: 'new-venue', at: PAULISTA });
   await field(page, 'Venue name').fill('Boteco da Esquina');
-  await radio(page, 'Bar').click();
+  await radio(page, /^Bar$/).click();
   await button(page, 'Continue').click();
   await field(page, 'CEP').fill('01310-100');
   await expect(field(page, 'Street')).toHaveValue('Avenida Paulista');
@@ -53,8 +49,8 @@ test('an owner sets up a bar from nothing and publishes it', async ({ server, op
   await expect(text(page, '2 of 4 steps')).toBeVisible();
   expect((await server.nobody.searchVenues(PAULISTA)).items).toEqual([]);
   await button(page, 'Publish').click();
-  await answer(page, "I'm here now");
-  await answer(page, 'Publish');
+  await button(sheet(page), "I'm here now").click();
+  await button(sheet(page), 'Publish').click();
   await expect(text(page, /^Published$/)).toBeVisible();
 
   const [{ id }] = (await server.nobody.searchVenues(PAULISTA)).items;
@@ -113,10 +109,10 @@ test('an owner writes, orders and prunes the menu', async ({ server, openPhone }
   await button(page, /^Pastel/).click();
   await field(page, 'Name').fill('Never mind');
   await button(page, 'Delete item').click();
-  await answer(page, 'Delete');
+  await button(sheet(page), 'Delete').click();
   await button(page, 'Edit section: Drinks').click();
   await button(page, 'Delete section').click();
-  await answer(page, 'Delete');
+  await button(sheet(page), 'Delete').click();
   await menu().toMatchObject([{ name: 'Snacks', items: [{ name: 'Coxinha' }] }]);
 });
 
@@ -148,10 +144,8 @@ test('an owner is told what guests keep', async ({ server, openPhone }) => {
   await button(page, 'Save').click();
 
   await button(page, 'Unpublish').click();
-  await expect(page.getByRole('dialog')).toContainText(
-    'Guests keep what they hold: 1 reservation.',
-  );
-  await answer(page, 'Unpublish');
+  await expect(sheet(page)).toContainText('Guests keep what they hold: 1 reservation.');
+  await button(sheet(page), 'Unpublish').click();
   await expect(text(page, 'Not published')).toBeVisible();
 
   expect(await owner.getVenue({ id })).toMatchObject({
@@ -199,7 +193,7 @@ test('a host is invited, sets the crowd and leaves; another is removed', async (
   await expect(button(ownerPage, 'Remove Bia')).toBeVisible();
   await expect(field(ownerPage, 'E-mail')).toHaveValue('');
   await button(ownerPage, 'Remove Caio').click();
-  await answer(ownerPage, 'Remove');
+  await button(sheet(ownerPage), 'Remove').click();
 
   const page = await openPhone({ as: host, path: `manage/venue?venueId=${id}` });
   await radio(page, /high/i).click();
@@ -208,7 +202,7 @@ test('a host is invited, sets the crowd and leaves; another is removed', async (
   await expect(button(page, /^(Menu|Staff|Unpublish)/)).toHaveCount(0);
 
   await button(page, 'Leave the staff').click();
-  await answer(page, 'Leave the staff');
+  await button(sheet(page), 'Leave the staff').click();
   await expect(tab(page, 'Discover')).toBeVisible();
   expect((await owner.listStaff({ id })).items).toEqual([]);
 });

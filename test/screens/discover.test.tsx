@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { usualTable } from '../../app/src/components/discover/filters';
-import { wazeLink, whatsAppLink } from '../../app/src/utils/outsideLinks';
+import { usualTable } from '@partiu/app/src/components/discover/filters';
+import { wazeLink, whatsAppLink } from '@partiu/app/src/utils/outsideLinks';
 import { aVenue, kmNorthOf, PAULISTA, people } from '../support/factories';
 import { openApp } from './support/phone';
 import { useStandInServer } from './support/standInServer';

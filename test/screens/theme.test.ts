@@ -1,4 +1,4 @@
-import { themes } from '../../app/src/utils/theme';
+import { themes } from '@partiu/app/src/utils/theme';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]

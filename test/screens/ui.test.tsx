@@ -14,8 +14,8 @@ import {
   useCelebration,
   useConfirm,
   useToast,
-} from '../../app/src/components/ui';
-import { i18n } from '../../app/src/i18n';
+} from '@partiu/app/src/components/ui';
+import { i18n } from '@partiu/app/src/i18n';
 import { fill, press, see } from './support/steps';
 
 beforeAll(() => i18n.changeLanguage('en'));

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { rangeOf, slotsIn } from '../../app/src/components/venues/slotRange';
+import { rangeOf, slotsIn } from '@partiu/app/src/components/venues/slotRange';
 import { aPerson, aVenue } from '../support/factories';
 import { openApp } from './support/phone';
 import { useStandInServer } from './support/standInServer';

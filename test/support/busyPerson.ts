@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { anEvent } from './events';
 import { aPerson, aVenue, PAULISTA } from './factories';
+import { visit } from './points';
 import { FRIDAY, SATURDAY } from './useServer';
 
 let lastPhone = 1000;
@@ -34,7 +35,7 @@ export async function aBusyPerson(server, name) {
       ...signature,
     });
     await guest.joinList({ id: event.id, ...signature });
-    await guest.checkIn({ payload: (await manager.getVenueQr({ id })).codes[0].payload });
+    await visit(guest, { id, owner: manager });
     const redemption = await guest.redeemReward({ id: reward.id });
     const review = await guest.saveReview({ id, stars: 5, comment: signature.fullName });
     await guest.addFavourite({ id });

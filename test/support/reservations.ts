@@ -1,13 +1,13 @@
 import type { Person, Stage } from '../../dev/server/stage';
-import { aPerson, aVenue } from './factories';
+import { aPerson } from './factories';
+import { aPlace } from './points';
 
 /** A venue with its owner and a guest, and short ways to book and answer there. */
 export async function aHouse(server: Stage, changes = {}) {
-  const [owner, guest] = await Promise.all([
-    aPerson(server, 'Zé Carlos'),
+  const [{ owner, ...venue }, guest] = await Promise.all([
+    aPlace(server, changes),
     aPerson(server, 'Ana Souza', 'en'),
   ]);
-  const venue = await aVenue(owner, changes);
   const { today } = await owner.listSlots({ id: venue.id });
   const table = (wish = {}) => ({
     venueId: venue.id,

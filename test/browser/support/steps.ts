@@ -7,6 +7,14 @@ export const button = (within: Page | Locator, name: string | RegExp) =>
 export const field = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('textbox', { name, exact: true });
 
+export const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
+
+export const checkbox = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name });
+
+export const toggle = (page: Page, name: string | RegExp) => page.getByRole('switch', { name });
+
+export const sheet = (page: Page) => page.getByRole('dialog');
+
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 /** Screens further down the stack and other tabs stay in the page; this looks only at the one in front. */
@@ -22,6 +30,15 @@ export async function pick(page: Page, value: string) {
     .click();
   await expect(input).toBeHidden();
 }
+
+/** Opens the picker of a date or time field, and fills it. */
+export async function pickIn(page: Page, label: string, value: string) {
+  await button(page, new RegExp(`^${label}: `)).click();
+  await pick(page, value);
+}
+
+/** All that the app keeps on the phone, as one text. */
+export const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 export async function codeSentTo(server: TestServer, email: string, earlierMails = 0) {
   await expect.poll(() => server.mailTo(email).length).toBeGreaterThan(earlierMails);
