@@ -14,7 +14,7 @@ const portuguese = {
     effects: [
       'Seus endereços, avaliações, favoritos, pontos e códigos são apagados.',
       'Suas próximas reservas são canceladas e seu nome sai das listas.',
-      'Se você tem um estabelecimento, ele sai do ar e os clientes são avisados.',
+      'Se você administra um lugar, ele sai do ar e os clientes são avisados.',
     ],
     email: 'E-mail da conta',
     sendCode: 'Receber código',

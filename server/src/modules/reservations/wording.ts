@@ -17,7 +17,7 @@ export function tableWording(lines: Lines, table: Table): Wording {
     return { title, body: `${which} ${reason ? `${quoting}: “${reason}”` : ending}` };
   };
   return {
-    'pt-BR': say('pt-BR', 'mesa para', 'Recado da casa'),
+    'pt-BR': say('pt-BR', 'mesa para', 'Recado da equipe'),
     en: say('en', 'table for', 'The venue says'),
   };
 }
@@ -32,11 +32,11 @@ const toGuest = {
     en: ['Reservation declined', 'How about another time?'],
   },
   expired: {
-    'pt-BR': ['Seu pedido expirou', 'A casa não respondeu a tempo.'],
+    'pt-BR': ['Seu pedido expirou', 'O lugar não respondeu a tempo.'],
     en: ['Your request expired', 'The venue did not answer in time.'],
   },
   called_off: {
-    'pt-BR': ['A casa cancelou sua reserva', 'Sentimos muito.'],
+    'pt-BR': ['O lugar cancelou sua reserva', 'Sentimos muito.'],
     en: ['The venue called off your table', 'We are sorry.'],
   },
   reminder: {

@@ -4,7 +4,7 @@ import { defineMail } from '../../mail/mailKind';
 const wording = (venue: string) => ({
   'pt-BR': {
     title: `Você entrou para a equipe de ${venue}`,
-    body: 'Entre no Partiu com este e-mail para responder pedidos de mesa, cuidar da lista da porta, informar a lotação e mostrar o QR de check-in.',
+    body: 'Entre no Partiu com este e-mail para responder pedidos de mesa, cuidar da lista da portaria, informar o movimento e mostrar o QR de check-in.',
     footnote: 'Não conhece esse lugar? É só ignorar: ninguém de lá vê seus dados.',
   },
   en: {

@@ -4,7 +4,7 @@ export const addresses: typeof portuguese = {
   add: 'Add an address',
   origin: {
     near: 'Near',
-    choose: 'Choose a place',
+    choose: 'Choose',
     device: 'My location',
     title: 'Where are you leaving from?',
     subtitle: 'Distances are measured from here.',

@@ -40,7 +40,7 @@ export const discover: typeof portuguese = {
   search: 'Search by name',
   category: 'Category',
   all: 'All',
-  nearest: 'Closest first',
+  nearest: 'Nearby',
   withTable: 'With a free table',
   widen: 'Widen to {{distance}}',
   empty: {

@@ -2,7 +2,7 @@ export const addresses = {
   add: 'Adicionar endereço',
   origin: {
     near: 'Perto de',
-    choose: 'Escolher local',
+    choose: 'Escolher',
     device: 'Onde estou',
     title: 'Partiu de onde?',
     subtitle: 'As distâncias são medidas a partir daqui.',
@@ -84,7 +84,7 @@ export const addresses = {
     marked: 'Posição marcada',
     comesFromAddress: 'A posição vem do CEP, ou da rua e da cidade.',
     advice: {
-      address: 'Se estiver no local, marque o ponto exato.',
+      address: 'Se estiver lá agora, marque o ponto exato.',
       door: 'A rota dos clientes termina neste ponto, então marque a entrada.',
     },
     without: {

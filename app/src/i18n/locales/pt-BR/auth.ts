@@ -1,6 +1,6 @@
 export const auth = {
   welcome: {
-    title: 'Sua noite começa aqui',
+    title: 'Sua noite começa\u00a0aqui',
     message:
       'Veja o que está rolando por perto, garanta a mesa ou o nome na lista e ganhe pontos a cada visita.',
     lookAround: 'Dar uma olhada primeiro',

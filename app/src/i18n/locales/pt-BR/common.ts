@@ -61,10 +61,10 @@ export const common = {
     Requests: 'Pedidos',
     VenueQr: 'QR',
     DayBook: 'Agenda',
-    MyVenue: 'Meu local',
+    MyVenue: 'Meu lugar',
   },
   offline: {
-    banner: 'Modo offline: mostrando o que ficou salvo',
+    banner: 'Sem conexão: dados salvos',
     title: 'Sem conexão',
     message: 'Assim que o sinal voltar, a gente carrega sozinho.',
     action: 'Para isso você precisa de conexão.',
@@ -85,7 +85,7 @@ export const common = {
     title: 'Entre para continuar',
     message: 'É rapidinho: só o seu e-mail, sem senha.',
   },
-  notStaff: 'Você não faz parte da equipe desse local.',
+  notStaff: 'Você não faz parte da equipe desse lugar.',
   discard: {
     title: 'Sair sem salvar?',
     message: 'O que você digitou vai se perder.',

@@ -51,7 +51,7 @@ export const points = {
   qr: {
     title: 'QR de check-in',
     label: 'QR de check-in de {{name}}',
-    invite: 'Leia com o Partiu e ganhe {{points}}',
+    invite: 'Leia com o Partiu e\u00a0ganhe {{points}}',
     next: 'Novo código em {{seconds}} s',
     countdown: 'Tempo até o próximo código',
     ranOutTitle: 'Os códigos acabaram',
@@ -134,7 +134,7 @@ export const points = {
     checkIn: 'Fazer check-in',
   },
   ownerOnly: {
-    title: 'Só para quem é dono',
+    title: 'Só para quem administra',
     message: 'Peça a quem administra o lugar para mudar desafios e prêmios.',
   },
   manageChallenges: {
@@ -156,7 +156,7 @@ export const points = {
     kinds: {
       checkins: 'Check-ins aqui',
       distinct_venues: 'Lugares diferentes',
-      events: 'Eventos da casa',
+      events: 'Eventos daqui',
     },
     kindHints: {
       checkins: 'Cada visita ao seu lugar',
@@ -194,8 +194,8 @@ export const points = {
     activeHint: 'Ao pausar, os códigos já emitidos continuam valendo',
   },
   confirm: {
-    title: 'Confirmar código',
-    link: 'Confirmar código de prêmio',
+    title: 'Confirmar prêmio',
+    link: 'Confirmar prêmio',
     prompt: 'Digite o código que o cliente mostrar',
     field: 'Código do prêmio',
     submit: 'Confirmar',
