@@ -107,7 +107,7 @@ const light = {
     blobViolet: '#C4B5FD',
   },
   tones: {
-    neutral: tone('#475569', '#F1F5F9', '#64748B'),
+    neutral: tone('#475569', '#E6EBF3', '#64748B'),
     brand: tone('#1E40AF', '#DBEAFE', base.light.brand),
     success: tone('#065F46', '#D1FAE5', fixed.success),
     warning: tone('#92400E', '#FEF3C7', fixed.warning),
@@ -117,6 +117,7 @@ const light = {
   gradients: {
     ...gradients,
     wash: stops('#E8F1FF', base.light.background),
+    fadeOut: stops('rgba(246, 248, 252, 0)', base.light.background),
     placeholder: stops('#DBEAFE', '#E4DEFD'),
     statusVeil: stops('rgba(255, 255, 255, 0.8)', 'rgba(255, 255, 255, 0)'),
   },
@@ -167,6 +168,7 @@ const dark: Theme = {
   gradients: {
     ...gradients,
     wash: stops('#151D3B', base.dark.background),
+    fadeOut: stops('rgba(15, 15, 26, 0)', base.dark.background),
     placeholder: stops('#1B2B52', '#2E2359'),
     statusVeil: stops('rgba(15, 15, 26, 0.8)', 'rgba(15, 15, 26, 0)'),
   },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useManagedVenue } from '../../hooks/useManagedVenue';
 import { useGetVenueQuery, useUpdateVenueMutation } from '../../services/api/venues';
-import { Card, haptics, Icon, makeStyles, Row, Text, Touchable, useTheme } from '../ui';
+import { Card, haptics, Icon, makeStyles, Row, Stack, Text, Touchable, useTheme } from '../ui';
 import { crowdLooks } from './crowdLooks';
 import { useCrowd } from './useCrowd';
 
@@ -24,14 +24,14 @@ export function CrowdButtons() {
 
   return (
     <Card>
-      <Row wrap justify="space-between">
+      <Stack gap="none">
         <Text heading variant="subheading">
           {t('venues.crowd')}
         </Text>
         <Text variant="caption" tone="quiet">
-          {venue && report.age}
+          {venue ? report.age : t('ui.loading')}
         </Text>
-      </Row>
+      </Stack>
       <Row role="radiogroup" aria-label={t('venues.crowd')} align="stretch">
         {crowdLevels.map((level) => {
           const { icon, tone } = crowdLooks[level];

@@ -55,7 +55,7 @@ export function DoorNames({ event, entries }: { event: EventSummary; entries: Do
   if (entries.length === 0)
     return (
       <EmptyState
-        icon="people-outline"
+        icon="people"
         title={t('events.door.empty')}
         message={t('events.door.emptyMessage')}
         action={{ title: t('events.page.share'), onPress: () => void share('event', event) }}
@@ -104,7 +104,7 @@ export function DoorNames({ event, entries }: { event: EventSummary; entries: Do
               message={t('events.door.noMatchMessage')}
             />
           ) : (
-            <EmptyState icon="people-outline" title={t(`events.door.nobody.${filter}`)} />
+            <EmptyState icon="people" title={t(`events.door.nobody.${filter}`)} />
           )
         }
       />

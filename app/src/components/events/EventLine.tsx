@@ -31,4 +31,4 @@ export function EventLine({ event, overline, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ poster: { width: 72, height: 72, borderRadius: radius.md } });
+const styles = StyleSheet.create({ poster: { width: 64, height: 64, borderRadius: radius.md } });

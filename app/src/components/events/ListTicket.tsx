@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatCountdown } from '../../utils/format';
-import { Row, Text, Ticket } from '../ui';
+import { Stack, Text, Ticket } from '../ui';
 import { EventStatusBadge } from './EventBadges';
 import { EventLine } from './EventLine';
 import { eventWhen } from './eventText';
@@ -29,16 +29,16 @@ export function ListTicket({ event }: { event: EventSummary }) {
       onPress={() => navigation.navigate('Event', { id: event.id })}
       footer={footers[phase]}
       stub={
-        <Row wrap justify="space-between">
-          <Text variant="bodyStrong">{eventWhen(event, now)}</Text>
-          <EventStatusBadge status={status} />
-        </Row>
+        <Stack gap="none">
+          <Text variant="subheading">{eventWhen(event, now)}</Text>
+          <Text variant="caption" tone="secondary">
+            {event.venueName}
+          </Text>
+        </Stack>
       }
     >
       <EventLine event={event}>
-        <Text variant="caption" tone="secondary" numberOfLines={2} flex>
-          {event.venueName}
-        </Text>
+        <EventStatusBadge status={status} />
       </EventLine>
     </Ticket>
   );

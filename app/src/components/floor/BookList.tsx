@@ -1,14 +1,17 @@
 import type { Booking, DayBook } from '@partiu/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { formatDay } from '../../utils/format';
 import { searchWords } from '../../utils/nameSearch';
+import { space } from '../../utils/theme';
 import { dataToShow, QueryView, usePullToRefresh, type Query } from '../query';
 import {
   Button,
   EmptyState,
   List,
+  Row,
   SearchField,
   SegmentedTabs,
   Sheet,
@@ -50,10 +53,12 @@ export function BookList({ query, dayPicker }: { query: Query<DayBook>; dayPicke
             value={filter}
             onChange={setFilter}
           />
-          <Stack gap="none">
-            {slotsLeft.length > 0 && (
-              <CloseSlotsButton date={book.date} closed={slotsLeft.every(({ closed }) => closed)} />
-            )}
+          <Row
+            wrap
+            gap="none"
+            justify={view?.hidesEarlier ? 'space-between' : 'flex-end'}
+            style={styles.tools}
+          >
             {view?.hidesEarlier && (
               <Button
                 size="sm"
@@ -63,7 +68,10 @@ export function BookList({ query, dayPicker }: { query: Query<DayBook>; dayPicke
                 onPress={() => setWithEarlier(true)}
               />
             )}
-          </Stack>
+            {slotsLeft.length > 0 && (
+              <CloseSlotsButton date={book.date} closed={slotsLeft.every(({ closed }) => closed)} />
+            )}
+          </Row>
         </>
       )}
     </Stack>
@@ -95,7 +103,7 @@ export function BookList({ query, dayPicker }: { query: Query<DayBook>; dayPicke
           <QueryView query={query}>
             {() => (
               <EmptyState
-                icon="book-outline"
+                icon="book"
                 title={t(words.length > 0 ? 'floor.book.noMatch' : 'floor.book.empty')}
               />
             )}
@@ -119,3 +127,7 @@ export function BookList({ query, dayPicker }: { query: Query<DayBook>; dayPicke
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { marginHorizontal: -space.sm, marginVertical: -space.xxs },
+});

@@ -33,9 +33,7 @@ export function BookingDetails({ booking, moment, onDone }: Props) {
 
   return (
     <>
-      <GuestSummary booking={booking}>
-        <BookingBadge booking={booking} />
-      </GuestSummary>
+      <GuestSummary booking={booking} badge={<BookingBadge booking={booking} />} />
       {!!note && <Notice tone="neutral" icon="chatbubble-ellipses-outline" message={note} />}
       {!!booking.reason && (
         <Notice tone="neutral" title={t('floor.reason.callOff.label')} message={booking.reason} />

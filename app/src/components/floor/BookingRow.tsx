@@ -42,13 +42,12 @@ export function BookingRow({ booking, moment, onPress }: Props) {
           onPress={onPress}
           style={styles.guest}
         >
-          <GuestSummary booking={booking}>
+          <GuestSummary booking={booking} badge={<BookingBadge booking={booking} />}>
             {!!note && (
               <Text variant="caption" numberOfLines={2}>
                 “{note}”
               </Text>
             )}
-            <BookingBadge booking={booking} />
           </GuestSummary>
         </Touchable>
         {canMarkAttendance(booking, 'arrived', moment) && (

@@ -27,6 +27,7 @@ export function BookingSlotField({
 
   return (
     <ChipField
+      grid
       label={t('reservations.form.time')}
       error={missing ? t('reservations.form.pickTime') : undefined}
     >

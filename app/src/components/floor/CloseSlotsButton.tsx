@@ -26,7 +26,7 @@ export function CloseSlotsButton({ date, slot, closed }: Props) {
   return (
     <Button
       size="sm"
-      variant={slot ? 'ghost' : 'secondary'}
+      variant="ghost"
       icon={closed ? 'lock-open-outline' : 'lock-closed-outline'}
       title={title}
       label={slot && `${title} ${slot}`}

@@ -5,8 +5,14 @@ import { View } from 'react-native';
 import { Icon, makeStyles, Row, Stack, Text } from '../ui';
 import { guestName } from './guestName';
 
+interface Props {
+  booking: Booking;
+  badge?: ReactNode;
+  children?: ReactNode;
+}
+
 /** What a host reads at a glance: how many, who, and how they have behaved here before. */
-export function GuestSummary({ booking, children }: { booking: Booking; children?: ReactNode }) {
+export function GuestSummary({ booking, badge, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { partySize, source, pastVisits, pastNoShows } = booking;
@@ -27,17 +33,20 @@ export function GuestSummary({ booking, children }: { booking: Booking; children
         <Text variant="subheading" numberOfLines={2}>
           {guestName(booking)}
         </Text>
-        <Text variant="caption" tone="secondary">
-          {source === 'phone' || source === 'walk_in'
-            ? t(`floor.guest.${source}`)
-            : t('floor.guest.visits', { count: pastVisits })}
-          {pastNoShows > 0 && (
-            <Text
-              variant="captionStrong"
-              tone="danger"
-            >{` · ${t('floor.guest.noShows', { count: pastNoShows })}`}</Text>
-          )}
-        </Text>
+        <Row wrap style={styles.record}>
+          {badge}
+          <Text variant="caption" tone="secondary">
+            {source === 'phone' || source === 'walk_in'
+              ? t(`floor.guest.${source}`)
+              : t('floor.guest.visits', { count: pastVisits })}
+            {pastNoShows > 0 && (
+              <Text
+                variant="captionStrong"
+                tone="danger"
+              >{` · ${t('floor.guest.noShows', { count: pastNoShows })}`}</Text>
+            )}
+          </Text>
+        </Row>
         {children}
       </Stack>
     </Row>
@@ -45,6 +54,7 @@ export function GuestSummary({ booking, children }: { booking: Booking; children
 }
 
 const useStyles = makeStyles(({ radius, space, tones }) => ({
+  record: { rowGap: space.xxs },
   party: {
     minWidth: 46,
     minHeight: 46,

@@ -33,5 +33,5 @@ export function SlotHeading({ book, slot, now }: { book: DayBook; slot: BookSlot
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: layout.target, marginVertical: space.xxs },
+  heading: { minHeight: layout.target, marginVertical: space.xxs, marginRight: -space.sm },
 });

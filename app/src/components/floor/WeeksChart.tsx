@@ -2,7 +2,19 @@ import type { WeekFigures } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatNumber } from '../../utils/format';
-import { BarChart, Card, Chip, ChipRow, Row, SectionHeader, Stack, Text } from '../ui';
+import {
+  BarChart,
+  Card,
+  Chip,
+  ChipRow,
+  Notice,
+  Panel,
+  PanelRow,
+  Row,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../ui';
 
 const measures = [
   'requests',
@@ -24,6 +36,21 @@ export function WeeksChart({ weeks }: { weeks: WeekFigures[] }) {
       : formatNumber(value);
   }
   const dayOf = (week: WeekFigures) => formatDate(week.firstDate, 'dayMonth');
+
+  if (weeks.every((week) => measures.every((option) => !week[option]))) {
+    return (
+      <Stack>
+        <SectionHeader title={t('floor.weeks.title')} />
+        <Panel>
+          <PanelRow
+            icon="stats-chart"
+            title={t('floor.weeks.empty')}
+            subtitle={t('floor.weeks.emptyHint')}
+          />
+        </Panel>
+      </Stack>
+    );
+  }
 
   return (
     <Stack>
@@ -48,16 +75,20 @@ export function WeeksChart({ weeks }: { weeks: WeekFigures[] }) {
             {t('floor.weeks.before', { value: figureOf(weeks.at(-2)) })}
           </Text>
         </Stack>
-        <BarChart
-          height={96}
-          label={`${t(`floor.weeks.${measure}`)}. ${weeks.map((week) => `${dayOf(week)}: ${figureOf(week)}`).join('; ')}`}
-          bars={weeks.map((week, index) => ({
-            value: week[measure] ?? 0,
-            // Every date would not fit on a small phone.
-            caption: index % 2 === 1 ? dayOf(week) : undefined,
-            highlight: index === weeks.length - 1,
-          }))}
-        />
+        {weeks.every((week) => !week[measure]) ? (
+          <Notice tone="neutral" icon="stats-chart" message={t('floor.weeks.flat')} />
+        ) : (
+          <BarChart
+            height={96}
+            label={`${t(`floor.weeks.${measure}`)}. ${weeks.map((week) => `${dayOf(week)}: ${figureOf(week)}`).join('; ')}`}
+            bars={weeks.map((week, index) => ({
+              value: week[measure] ?? 0,
+              // Every date would not fit on a small phone.
+              caption: index % 2 === 1 ? dayOf(week) : undefined,
+              highlight: index === weeks.length - 1,
+            }))}
+          />
+        )}
       </Card>
     </Stack>
   );

@@ -13,7 +13,7 @@ export function FailureState({ error, onRetry }: { error: unknown; onRetry: () =
   const retry = { title: t('common.retry'), icon: 'refresh', onPress: onRetry } as const;
   return code === 'OFFLINE' ? (
     <EmptyState
-      icon="cloud-offline-outline"
+      icon="cloud-offline"
       tone="warning"
       title={t('common.offline.title')}
       message={t('common.offline.message')}
@@ -21,7 +21,7 @@ export function FailureState({ error, onRetry }: { error: unknown; onRetry: () =
     />
   ) : (
     <EmptyState
-      icon="alert-circle-outline"
+      icon="alert-circle"
       tone="danger"
       title={t('common.failed.title')}
       message={failureSentence(error)}

@@ -39,7 +39,7 @@ export function PlanList({ when }: { when: 'upcoming' | 'past' }) {
       skeleton={<SkeletonList shape="ticket" />}
       empty={
         <EmptyState
-          icon="ticket-outline"
+          icon="ticket"
           title={t(`reservations.list.empty.${when}.title`)}
           message={t(`reservations.list.empty.${when}.message`)}
           action={{ title: t('reservations.list.findPlace'), onPress: () => openTab('Discover') }}

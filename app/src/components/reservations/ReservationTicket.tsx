@@ -74,6 +74,6 @@ export function ReservationTicket({ reservation, now, inList }: Props) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 56, height: 56, borderRadius: radius.md },
+  photo: { width: 64, height: 64, borderRadius: radius.md },
   cancel: { marginRight: -space.sm },
 });

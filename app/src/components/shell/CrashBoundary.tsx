@@ -10,7 +10,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
     <Screen scroll testID="crashed">
       <EmptyState
-        icon="bandage-outline"
+        icon="bandage"
         tone="danger"
         title={t('common.crashed.title')}
         message={t('common.crashed.message')}

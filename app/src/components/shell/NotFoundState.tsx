@@ -6,7 +6,7 @@ export function NotFoundState() {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="trail-sign-outline"
+      icon="trail-sign"
       title={t('common.notFound.title')}
       message={t('common.notFound.message')}
       action={{ title: t('common.notFound.action'), onPress: () => openTab('Discover') }}

@@ -26,9 +26,14 @@ export function Chip({
   role = selected === undefined ? 'button' : 'radio',
   disabled,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const styles = useStyles();
-  const enabledInk = selected ? colors.onLink : colors.text;
+  // Many can be ticked at once, and solid ones would make a wall of blue.
+  const chosen =
+    role === 'checkbox'
+      ? { ink: tones.brand.text, style: styles.ticked }
+      : { ink: colors.onLink, style: styles.selected };
+  const enabledInk = selected ? chosen.ink : colors.text;
   const ink = disabled ? colors.quiet : enabledInk;
   return (
     <Touchable
@@ -42,7 +47,7 @@ export function Chip({
       }}
       style={styles.target}
     >
-      <View style={[styles.pill, selected && styles.selected, disabled && styles.disabled]}>
+      <View style={[styles.pill, selected && chosen.style, disabled && styles.disabled]}>
         {icon && <Icon name={icon} size={16} color={selected || disabled ? ink : colors.link} />}
         <Text variant="captionStrong" color={ink}>
           {title}
@@ -69,5 +74,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.link, borderColor: colors.link },
+  ticked: { backgroundColor: colors.brandTint, borderColor: colors.link },
   disabled: { backgroundColor: colors.sunken, borderColor: colors.sunken, opacity: 0.7 },
 }));

@@ -7,6 +7,7 @@ import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   icon: IconName;
@@ -19,13 +20,15 @@ interface Props {
 
 export function EmptyState({ icon, title, message, tone = 'brand', action, children }: Props) {
   const { background } = useTheme().tones[tone];
+  const isTrouble = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isTrouble ? title : undefined);
   return (
     <Stack gap="lg" align="center" justify="center" style={styles.frame}>
       <View style={styles.circle}>
         <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: background }]} />
         <IconTile round icon={icon} tone={tone} size={88} />
       </View>
-      <Stack gap="xs" style={styles.words}>
+      <Stack gap="xs" role={isTrouble ? 'alert' : undefined} style={styles.words}>
         <Text heading variant="heading" align="center">
           {title}
         </Text>
@@ -42,7 +45,7 @@ export function EmptyState({ icon, title, message, tone = 'brand', action, child
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, paddingVertical: space.xxl, paddingHorizontal: space.sm },
+  frame: { flexGrow: 1, minHeight: 380, paddingVertical: space.xxl, paddingHorizontal: space.sm },
   circle: { width: 120, height: 120, alignItems: 'center', justifyContent: 'center' },
   halo: { borderRadius: radius.full, opacity: 0.45 },
   words: { width: '100%', maxWidth: 320 },

@@ -39,7 +39,7 @@ export function FigureRow({ figures, onFill }: Props) {
             <Icon name={icon} tone={onFill ? 'onFill' : (tone ?? 'link')} color={iconColor} />
           )}
           <Text
-            variant={icon ? 'subheading' : 'title'}
+            variant={icon ? 'subheading' : 'largeTitle'}
             tone={onFill ? 'onFill' : tone}
             align="center"
           >

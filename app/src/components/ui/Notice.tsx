@@ -1,4 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space, type Tone } from '../../utils/theme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
@@ -37,32 +37,37 @@ export function Notice({
   const urgent = tone === 'danger';
   useAnnouncement(urgent ? message : undefined);
   return (
-    <Row style={[styles.notice, { backgroundColor: background }, style]}>
-      <Icon name={icon} color={text} />
-      <Stack flex gap="none" accessible role={urgent ? 'alert' : undefined} style={styles.words}>
-        {!!title && (
-          <Text variant="bodyStrong" color={text}>
-            {title}
+    <Row align="flex-start" style={[styles.notice, { backgroundColor: background }, style]}>
+      <View style={styles.icon}>
+        <Icon name={icon} color={text} />
+      </View>
+      <Stack flex gap="none" align="flex-start">
+        <Stack gap="none" accessible role={urgent ? 'alert' : undefined} style={styles.words}>
+          {!!title && (
+            <Text variant="bodyStrong" color={text}>
+              {title}
+            </Text>
+          )}
+          <Text variant={title ? 'caption' : 'captionStrong'} color={text}>
+            {message}
           </Text>
+        </Stack>
+        {action && (
+          <Touchable label={action.title} onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="captionStrong" color={text} style={styles.underlined}>
+              {action.title}
+            </Text>
+          </Touchable>
         )}
-        <Text variant={title ? 'caption' : 'captionStrong'} color={text}>
-          {message}
-        </Text>
       </Stack>
-      {action && (
-        <Touchable label={action.title} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="captionStrong" color={text} align="right" style={styles.underlined}>
-            {action.title}
-          </Text>
-        </Touchable>
-      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, borderRadius: radius.md },
-  words: { paddingVertical: space.sm },
-  action: { maxWidth: '40%', justifyContent: 'center' },
+  icon: { paddingVertical: 11 },
+  words: { alignSelf: 'stretch', paddingVertical: space.sm },
+  action: { justifyContent: 'center', marginTop: -space.md },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -7,6 +7,7 @@ export { Card } from './Card';
 export { useCelebration } from './Celebration';
 export { Chip } from './Chip';
 export { ChipField } from './ChipField';
+export { ChipGrid } from './ChipGrid';
 export { ChipRow } from './ChipRow';
 export { CodeBoxes } from './CodeBoxes';
 export { useConfirm, type Question } from './Confirm';

@@ -56,6 +56,7 @@ export function SlotsField({ value, onChange }: Props) {
         ))}
       </ChipField>
       <ChipField
+        grid
         label={t('venues.tables.slots', { count: value.length })}
         hint={t('venues.tables.slotsHint')}
       >

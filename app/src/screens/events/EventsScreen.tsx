@@ -43,7 +43,7 @@ export function EventsScreen() {
     skeleton: <SkeletonList shape="card" />,
     empty: (
       <EmptyState
-        icon="musical-notes-outline"
+        icon="musical-notes"
         title={t('events.empty.title')}
         message={t('events.empty.message')}
         action={wayOn}

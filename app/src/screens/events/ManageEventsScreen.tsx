@@ -51,7 +51,7 @@ export function ManageEventsScreen({ navigation }: ScreenProps<'ManageEvents'>) 
         query={query}
         renderItem={({ item }) => <ManagedEventCard event={item} now={now} />}
         skeleton={<SkeletonList shape="ticket" />}
-        empty={<EmptyState icon="musical-notes-outline" {...empty[when]} />}
+        empty={<EmptyState icon="musical-notes" {...empty[when]} />}
       />
     </Screen>
   );

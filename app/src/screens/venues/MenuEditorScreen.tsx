@@ -37,7 +37,7 @@ function MenuOutline({ sections }: { sections: MenuSection[] }) {
     return (
       <Screen scroll title={t('venues.menu.title')}>
         <EmptyState
-          icon="restaurant-outline"
+          icon="restaurant"
           title={t('venues.menu.empty')}
           message={t('venues.menu.emptyHint')}
           action={addSection}

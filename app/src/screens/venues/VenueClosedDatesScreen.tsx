@@ -77,7 +77,7 @@ function ClosedDatesForm({ venue }: { venue: Venue }) {
         </>
       ) : (
         <EmptyState
-          icon="calendar-clear-outline"
+          icon="calendar-clear"
           title={t('venues.closed.empty')}
           message={t('venues.closed.hint')}
           action={add}

@@ -41,7 +41,7 @@ function PhotosForm({ venue }: { venue: Venue }) {
     >
       {photos.length + waiting === 0 ? (
         <EmptyState
-          icon="images-outline"
+          icon="images"
           title={t('venues.photos.empty')}
           message={t('venues.photos.emptyHint')}
           action={{ ...add, icon: 'camera' }}

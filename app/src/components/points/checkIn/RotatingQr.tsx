@@ -7,13 +7,15 @@ import QRCode from 'react-native-qrcode-svg';
 import { usePhoneClock } from '../../../hooks/useNow';
 import { failureSentence } from '../../../i18n/failureSentence';
 import { layout, space } from '../../../utils/theme';
-import { EmptyState, makeStyles, Notice, ProgressBar, Stack, Text, useTheme } from '../../ui';
+import { Card, EmptyState, makeStyles, Notice, ProgressBar, Stack, Text, useTheme } from '../../ui';
 import { formatPoints } from '../formatPoints';
 
 export type QrBatch = Answer<Endpoints['getVenueQr']>;
 
 /** The light margin that a scanner needs around the pattern, in dark mode too. */
-const QUIET_ZONE = space.xxl;
+const QUIET_ZONE = space.xl;
+/** On a shorter screen a large invitation would push the code under the tab bar. */
+const TALL = 700;
 
 interface Props {
   batch: QrBatch;
@@ -29,7 +31,8 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const side = Math.min(width - 2 * layout.gutter, height * 0.4);
+  const side = Math.min(width - 2 * (layout.gutter + space.md), height * 0.36);
+  const roomy = height >= TALL;
 
   const serverNow = Date.parse(batch.serverTime) + Math.max(0, usePhoneClock(1000) - receivedAt);
   const current = batch.codes
@@ -57,40 +60,53 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
       {!!batch.closedBecause && (
         <Notice tone="warning" message={failureSentence({ code: batch.closedBecause })} />
       )}
-      <View
-        accessible
-        role="img"
-        aria-label={t('points.qr.label', { name: batch.name })}
-        style={styles.paper}
-      >
-        <QRCode
-          value={current.payload}
-          size={side - 2 * QUIET_ZONE}
-          color={colors.qrInk}
-          backgroundColor={colors.qrPaper}
-        />
-      </View>
-      <Stack gap="xs" style={styles.countdown}>
-        <ProgressBar label={t('points.qr.countdown')} value={seconds} max={QR_BUCKET_MS / 1000} />
-        <Text variant="caption" tone="secondary" align="center" style={styles.digits}>
-          {t('points.qr.next', { seconds })}
-        </Text>
-      </Stack>
-      {!batch.closedBecause && (
-        <Text variant="bodyStrong" align="center">
-          {t('points.qr.invite', { points: formatPoints(CHECK_IN_POINTS) })}
-        </Text>
-      )}
+      <Card gradient="hero" gap={roomy ? 'lg' : 'sm'} style={roomy && styles.poster}>
+        {!batch.closedBecause && (
+          <Text
+            variant={roomy ? 'title' : 'subheading'}
+            tone="onFill"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t('points.qr.invite', { points: formatPoints(CHECK_IN_POINTS) })}
+          </Text>
+        )}
+        <View
+          accessible
+          role="img"
+          aria-label={t('points.qr.label', { name: batch.name })}
+          style={styles.paper}
+        >
+          <QRCode
+            value={current.payload}
+            size={side - 2 * QUIET_ZONE}
+            color={colors.qrInk}
+            backgroundColor={colors.qrPaper}
+          />
+        </View>
+        <Stack gap="xs" style={styles.countdown}>
+          <ProgressBar
+            label={t('points.qr.countdown')}
+            value={seconds}
+            max={QR_BUCKET_MS / 1000}
+            tone="onFill"
+          />
+          <Text variant="caption" tone="onFill" align="center" style={styles.digits}>
+            {t('points.qr.next', { seconds })}
+          </Text>
+        </Stack>
+      </Card>
     </Stack>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, shadows }) => ({
   fill: { flexGrow: 1 },
+  poster: { paddingVertical: space.xl },
   paper: {
     alignSelf: 'center',
     padding: QUIET_ZONE,
-    borderRadius: radius.xl,
+    borderRadius: radius.lg,
     backgroundColor: colors.qrPaper,
     boxShadow: shadows.card,
   },

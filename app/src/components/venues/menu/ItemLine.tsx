@@ -41,12 +41,10 @@ export function ItemLine({ item, section, sorting }: Props) {
         style={styles.main}
         onPress={() => navigation.navigate('MenuItemEditor', { id })}
       >
-        {item.photo && (
-          <Photo
-            uri={photoUri(item.photo, 'thumb')}
-            style={[styles.photo, soldOut && styles.faded]}
-          />
-        )}
+        <Photo
+          uri={photoUri(item.photo, 'thumb')}
+          style={[styles.photo, soldOut && styles.faded]}
+        />
         <Stack flex gap="none">
           <Text variant="bodyStrong" tone={soldOut ? 'quiet' : 'default'} numberOfLines={2}>
             {name}
