@@ -75,7 +75,7 @@ export const pendant = (colour: string) =>
   stroke('M-42 32Q-36 12 -16 8', '#FFFFFF60', 4) +
   rect(-8, -32, 16, 34, INK, 3);
 
-export const frond = (colour: string) =>
+const frond = (colour: string) =>
   stroke('M0 0Q4 -110 40 -200', colour, 4) +
   times(12, (i) =>
     at(
