@@ -12,18 +12,18 @@ import {
   useDeleteMenuSectionMutation,
   useUpdateMenuSectionMutation,
 } from '../../services/api/venues';
+import { NotFoundScreen } from '../shell/NotFoundScreen';
 
 const usualSections = ['snacks', 'starters', 'mains', 'cocktails', 'drinks', 'desserts'] as const;
 
-export function MenuSectionEditorScreen({ route }: ScreenProps<'MenuSectionEditor'>) {
+export function MenuSectionEditorScreen({ route: { params } }: ScreenProps<'MenuSectionEditor'>) {
   return (
     <MenuLoader>
-      {(sections) => (
-        <SectionForm
-          sections={sections}
-          section={sections.find(({ id }) => id === route.params?.id)}
-        />
-      )}
+      {(sections) => {
+        const section = sections.find(({ id }) => id === params?.id);
+        if (params?.id && !section) return <NotFoundScreen />;
+        return <SectionForm sections={sections} section={section} />;
+      }}
     </MenuLoader>
   );
 }
