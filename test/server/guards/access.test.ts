@@ -2,7 +2,7 @@ import { endpoints } from '@partiu/contract';
 import { beforeAll, expect, test } from 'vitest';
 import { at, FRIDAY, useServer } from '../../support/useServer';
 import { endsSession, samples, samplesByAccess } from './samples';
-import { aScene } from './scene';
+import { aScene, callersAround } from './scene';
 import { call, verdict } from './wire';
 
 const server = useServer();
@@ -53,7 +53,8 @@ test('every route has a stated rule and a sample call', () => {
 // It comes before the matrix, whose many venues would push this one off the first page of a search.
 test('an unpublished venue shows nothing, on any route, to those who hold nothing there', async () => {
   const scene = await (await aScene(server, 'Sigiloso')).furnish();
-  const { nobody, otherGuest, otherManager, removedHost } = scene.callers;
+  const { nobody, otherGuest, otherManager, removedHost } = await callersAround(scene);
+  await otherGuest.addFavourite({ id: scene.id });
   const calls = [];
   for (const name of names.filter((name) => !endsSession(name) && name !== 'signIn'))
     calls.push([name, await samples[name](scene, scene.guest)]);
@@ -83,19 +84,22 @@ test('an unpublished venue shows nothing, on any route, to those who hold nothin
   expect(await routesThatShowIt(scene.guest, reads)).toContain('getVenue');
 });
 
-let furnished;
+// Reads share a scene. Each write has its own.
+let furnished, readers;
 beforeAll(async () => {
   server.clock.set(at(FRIDAY, '18:00'));
   furnished = await (await aScene(server)).furnish();
+  readers = await callersAround(furnished);
 });
 
 test.each(names)('%s answers those whom its rule names, and tells them no secret', async (name) => {
   const isRead = endpoints[name].method === 'GET';
   const scene = isRead ? furnished : await aScene(server);
+  const callers = isRead ? readers : await callersAround(scene);
   const guestsCall = await samples[name](scene, scene.guest);
   const [verdicts, rule, answers] = [{}, {}, []];
 
-  for (const [who, caller] of Object.entries(scene.callers)) {
+  for (const [who, caller] of Object.entries(callers)) {
     rule[who] = expected(name, who);
     const usesItUp = !isRead && rule[who] === 'ok';
     const args = usesItUp ? await samples[name](scene, caller) : guestsCall;
@@ -109,12 +113,13 @@ test.each(names)('%s answers those whom its rule names, and tells them no secret
 });
 
 test('only staff answer a request', async () => {
-  const { callers, request } = await aScene(server);
+  const scene = await aScene(server);
+  const callers = await callersAround(scene);
   const verdicts = {};
   for (const [who, caller] of Object.entries(callers))
     verdicts[who] = verdict(
       await call(server, caller, 'moveReservation', {
-        id: (await request()).id,
+        id: (await scene.request()).id,
         status: 'approved',
       }),
     );

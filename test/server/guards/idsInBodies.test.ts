@@ -1,6 +1,8 @@
 import { endpoints } from '@partiu/contract';
 import { expect, test } from 'vitest';
+import { people } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
+import { aPlace } from '../../support/points';
 import { useServer } from '../../support/useServer';
 import { bare, fieldsOf, isPhotoUrl } from './inputs';
 import { samples } from './samples';
@@ -21,11 +23,11 @@ const othersPhoto = (place) =>
 const behindUnpublished =
   (...aims) =>
   async (scene, name) => {
-    const { otherGuest, otherManager } = scene.callers;
+    const [early, late] = await people(server, 2);
     const calls = await Promise.all(aims.map((aim) => aim(scene)));
-    for (const args of calls) expect(await outcome(otherManager[name](args))).toBe('ok');
+    for (const args of calls) expect(await outcome(early[name](args))).toBe('ok');
     await scene.owner.updateVenue({ id: scene.id, published: false });
-    for (const args of calls) expect(await outcome(otherGuest[name](args))).toBe('NOT_FOUND');
+    for (const args of calls) expect(await outcome(late[name](args))).toBe('NOT_FOUND');
   };
 
 const report = (target, { id }) => ({ target, targetId: id, reason: 'spam' });
@@ -34,8 +36,8 @@ const checks = {
   'updateMe activeAddressId': borrowing('NOT_FOUND', async ({ address }) => ({
     activeAddressId: (await address()).id,
   })),
-  'updateMenuItem sectionId': borrowing('NOT_FOUND', async ({ otherPlace: { id, owner } }) => ({
-    sectionId: (await owner.createMenuSection({ id, name: 'Alheia' })).id,
+  'updateMenuItem sectionId': borrowing('NOT_FOUND', async () => ({
+    sectionId: (await (await aScene(server)).section()).id,
   })),
   'createVenue photos': othersPhoto((url) => ({ photos: [url] })),
   'updateVenue photos': othersPhoto((url) => ({ photos: [url] })),
@@ -75,7 +77,8 @@ test.each(Object.entries(checks))(
 );
 
 test("a body cannot name another record than its path, or set what is the server's to set", async () => {
-  const { id, owner, guest, otherPlace, table } = await aScene(server);
+  const { id, owner, guest, table } = await aScene(server);
+  const otherPlace = await aPlace(server);
   const response = await fetch(`${server.url}/venues/${id}`, {
     method: 'PATCH',
     headers: { authorization: `Bearer ${owner.token}`, 'content-type': 'application/json' },

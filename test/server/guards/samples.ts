@@ -83,7 +83,7 @@ export const samplesByAccess = {
     joinWaitlist: async ({ fullEvent }) => ({ eventId: (await fullEvent()).id }),
     joinList: onNew('event'),
     leaveList: onNew('joinedEvent'),
-    checkIn: async ({ placeFor }, caller) => ({ payload: await qrOf(placeFor(caller)) }),
+    checkIn: async ({ placeFor }, caller) => ({ payload: await qrOf(await placeFor(caller)) }),
     async redeemReward({ server, reward }, caller) {
       await earn(server, 20, caller);
       return { id: (await reward()).id };

@@ -69,3 +69,7 @@ export const mailedCode = (server, email: string) =>
         .text.match(/\b\d{6}\b/)[0],
     { interval: 5, timeout: 20_000 },
   );
+
+export function expectAnswerOrRefusal(answer, name?) {
+  if (answer.status >= 300) expectRefusal(answer, endpoints[name], name);
+}
