@@ -52,7 +52,7 @@ describe('under load', { timeout: 180_000 }, () => {
   });
 
   test('a stalled mail server holds up no write, and later gets each mail once', async () => {
-    const { toMail, smtp, pool } = deployment;
+    const { toMail, smtp } = deployment;
     toMail.fallSilent();
     const traffic = await startTraffic(deployment);
     await traffic.keepsFlowing();

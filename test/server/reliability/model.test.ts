@@ -16,7 +16,15 @@ const RUNS = Number(process.env.MODEL_RUNS ?? 1);
 const ROUNDS = 300;
 
 // In half hours, so that the clock lands exactly on the edges of the rules too.
-const JUMPS = [30 * MINUTE_MS, 90 * MINUTE_MS, 2 * HOUR_MS, 12 * HOUR_MS, DAY_MS, 7 * DAY_MS];
+const JUMPS = [
+  30 * MINUTE_MS,
+  90 * MINUTE_MS,
+  2 * HOUR_MS,
+  12 * HOUR_MS,
+  DAY_MS,
+  7 * DAY_MS,
+  8 * DAY_MS,
+];
 
 /** Refusals of writes that would have succeeded alone, so a rival got there first. */
 const LOST_RACES = [
@@ -78,7 +86,7 @@ test.each(Array.from({ length: RUNS }, (_, run) => FIRST_SEED + run))(
       for (let chore; (chore = town.chores(state).next().value); state = await look())
         await chore();
 
-      const lacking = unmet.map((goal) => goal.split(' ')[0]).filter((kind) => kind in kinds);
+      const lacking = unmet.filter((goal) => goal.split(' ')[0] in kinds);
       const writes = await playRound(town.setScene(state), processes, lacking);
       const round = { ...writes, before: state, after: await look() };
       state = round.after;

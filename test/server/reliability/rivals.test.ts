@@ -14,7 +14,7 @@ const deployment = useDeployment();
 const WAITING = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
 
 /** Runs `statement`, lets `call` run into its locks, does `meanwhile`, and commits. */
-async function against(statement, id, call, meanwhile = async (_rival): Promise<unknown> => null) {
+async function against(statement, id, call, meanwhile?) {
   const { pool } = deployment;
   const rival = await pool.connect();
   try {
@@ -23,7 +23,7 @@ async function against(statement, id, call, meanwhile = async (_rival): Promise<
     await rival.query(statement, [id]);
     const result = outcome(call());
     await expect.poll(async () => (await pool.query(WAITING, [pid])).rowCount).toBeGreaterThan(0);
-    await meanwhile(rival);
+    await meanwhile?.(rival);
     await rival.query('commit');
     return await result;
   } finally {

@@ -28,7 +28,7 @@ async function openVenue(stage) {
  */
 export async function startTraffic(
   deployment: Deployment,
-  route = (_attempt: number): string => deployment.processes[0].url,
+  route: (attempt: number) => string = () => deployment.processes[0].url,
 ) {
   const stage = deployment.stage();
   const venue = await openVenue(stage);

@@ -3,8 +3,8 @@ import { canSee, isUpcoming, where } from './state';
 import type { Scene } from './town';
 import type { WriteKind } from './write';
 
-function chooseList({ state, here, aim }: Scene) {
-  const event = aim(here('events'), (row) => isUpcoming(state, row));
+function chooseList({ state, here, aim }: Scene, fits = (event) => isUpcoming(state, event)) {
+  const event = aim(here('events'), fits);
   return { event, names: where(state.rsvps, { eventId: event.id }) };
 }
 
@@ -43,7 +43,8 @@ export const listWrites: Record<string, WriteKind> = {
     refusals: ['LIST_CLOSED'],
     plan(scene) {
       const { state, venue, random } = scene;
-      const { event, names } = chooseList(scene);
+      const hasNames = ({ id }) => where(state.rsvps, { eventId: id }).length > 0;
+      const { event, names } = chooseList(scene, random.pick([hasNames, undefined]));
       const by = random.pick([scene.guest(), ...names.map((row) => scene.personWith(row.userId))]);
       const key = { eventId: event.id, userId: by.user.id };
       const isListed = where(names, key).length > 0;

@@ -60,8 +60,12 @@ export const pointWrites: Record<string, WriteKind> = {
   confirm: {
     weight: 2,
     refusals: ['REDEMPTION_USED', 'REDEMPTION_EXPIRED'],
-    plan({ state, venue, here, aim, staff }) {
-      const [by, code] = [staff(), aim(here('redemptions'), ({ status }) => status === 'issued')];
+    plan({ state, venue, here, aim, staff, random }) {
+      const status = random.chance(0.8) ? 'issued' : 'expired';
+      const [by, code] = [
+        staff(),
+        aim(here('redemptions'), (row) => row.userId && row.status === status),
+      ];
       if (!code) return undefined;
       return {
         by,

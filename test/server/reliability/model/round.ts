@@ -14,7 +14,9 @@ const weighted = (family: typeof kinds) =>
 
 /** One write, or several at once: mostly of one kind or its relatives, since those contend. */
 function chooseKinds({ random }: Scene, wanted: string[]) {
-  const first = random.pick(wanted.length > 0 && random.chance(0.25) ? wanted : weighted(kinds));
+  const goal = random.pick(wanted.length > 0 && random.chance(0.25) ? wanted : weighted(kinds));
+  const [first] = goal.split(' ');
+  if (goal.endsWith('in a race')) return Array<string>(random.int(3, 6)).fill(first);
   if (random.chance(0.4)) return [first];
   const family = [tableWrites, listWrites, pointWrites].find((writes) => first in writes);
   const rivals = family

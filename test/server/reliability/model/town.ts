@@ -60,7 +60,7 @@ export function foundTown(server, random: Random) {
       random,
       venue,
       here: (table) => where(state[table], { venueId: venue.id }),
-      aim(items, fits = (_) => true) {
+      aim(items, fits: (item) => boolean = () => true) {
         const choice = fitting(items, fits, 0.8);
         return random.chance(0.7)
           ? choice[Math.floor(favourite * choice.length)]
