@@ -13,7 +13,7 @@ const PASSING_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
 
 /** The one place where anything thrown becomes an answer. */
-export function toRefusal(error: FastifyError | Refusal): Refusal {
+function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof NoResultError || error.validationContext === 'params')
     return new Refusal('NOT_FOUND');
