@@ -166,16 +166,27 @@ test("a table for three shows each card's free slots, and one opens the form fil
   await expect(button(guest, /^Reserve .* at Salão/)).toHaveText(['19:30']);
 });
 
-test('a long list pages to its end with few cards mounted', async ({ server, openPhone }) => {
+test('a list of 1,000 venues pages to its end with few cards mounted', async ({
+  server,
+  openPhone,
+}) => {
   await manyVenues(
     server,
-    Array.from({ length: 70 }, (_, i) => ({ name: `Bar ${i + 1}`, ...north(i / 10) })),
+    Array.from({ length: 1000 }, (_, i) => ({ name: `Bar ${i + 1}`, ...north(i / 150) })),
   );
-  const guest = await openPhone({ as: await aPerson(server), at: PAULISTA });
+  const guest = await openPhone({
+    as: await aPerson(server),
+    at: PAULISTA,
+    // Ten pages scroll by sooner than fifty.
+    before: (page) =>
+      page.route(/api\/venues\?/, (route) =>
+        route.continue({ url: `${route.request().url()}&limit=100` }),
+      ),
+  });
   await cards(guest).first().hover();
   await expect(async () => {
-    await guest.mouse.wheel(0, 6000);
-    await expect(text(guest, 'Bar 70')).toBeInViewport({ timeout: 300 });
+    await guest.mouse.wheel(0, 60_000);
+    await expect(text(guest, 'Bar 1000')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [100] });
   expect(await cards(guest).count()).toBeLessThanOrEqual(40);
 });
