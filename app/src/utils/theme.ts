@@ -30,7 +30,7 @@ const type = {
   code: face('Inter_800ExtraBold', 32, 40, 6),
 } as const;
 
-export const space = { none: 0, xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32, huge: 40 };
+export const space = { none: 0, xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 };
 export const radius = { sm: 12, md: 16, lg: 20, xl: 28, full: 999 };
 export const motion = { fast: 200, normal: 300, slow: 500 };
 export const layout = { gutter: 20, target: 44, topBar: 56, tabBar: 72 };
@@ -66,7 +66,6 @@ const gradients = {
   ...fills,
   brand: stops(...palette.gradient),
   glow: stops('#FFB067', fixed.points),
-  photoShade: stops('rgba(15, 23, 42, 0)', 'rgba(15, 23, 42, 0.72)'),
 };
 
 const buttons = {

@@ -51,11 +51,7 @@ export function usePagedList<Item extends Identified>({
         style={styles.footer}
       />
     ) : (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.brand}
-        style={styles.footer}
-      />
+      <ActivityIndicator aria-label={t('ui.loading')} color={colors.brand} style={styles.footer} />
     );
 
   // The end can be reached during a refresh, which has to finish before the next page is asked for.

@@ -62,7 +62,7 @@ export function ConfirmOverlay() {
           <Button
             size="lg"
             variant="secondary"
-            title={question.cancelTitle ?? t('ui.cancel')}
+            title={question.cancelTitle ?? t('common.cancel')}
             onPress={() => answer(false)}
           />
         </Stack>

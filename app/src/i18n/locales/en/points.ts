@@ -134,10 +134,6 @@ export const points: typeof portuguese = {
     emptyMessage: 'Everything that you earn and spend is recorded here.',
     checkIn: 'Check in',
   },
-  ownerOnly: {
-    title: 'For the owner only',
-    message: "Ask the venue's owner to change challenges and rewards.",
-  },
   manageChallenges: {
     add: 'New challenge',
     open: '{{open}} of {{limit}} challenges open',

@@ -3,7 +3,6 @@ import type { ui as portuguese } from '../pt-BR/ui';
 export const ui: typeof portuguese = {
   back: 'Back',
   close: 'Close',
-  cancel: 'Cancel',
   clearSearch: 'Clear search',
   loading: 'Loading',
   increase: 'Increase: {{label}}',

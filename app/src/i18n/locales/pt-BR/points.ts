@@ -133,10 +133,6 @@ export const points = {
     emptyMessage: 'Tudo o que você ganhar e gastar fica registrado aqui.',
     checkIn: 'Fazer check-in',
   },
-  ownerOnly: {
-    title: 'Só para quem administra',
-    message: 'Peça a quem administra o lugar para mudar desafios e prêmios.',
-  },
   manageChallenges: {
     add: 'Novo desafio',
     open: '{{open}} de {{limit}} desafios abertos',

@@ -1,7 +1,6 @@
 export const ui = {
   back: 'Voltar',
   close: 'Fechar',
-  cancel: 'Cancelar',
   clearSearch: 'Limpar busca',
   loading: 'Carregando',
   increase: 'Aumentar: {{label}}',
