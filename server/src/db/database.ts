@@ -1,10 +1,5 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type PostgresPool,
-  type Selectable,
-} from 'kysely';
+import { Kysely, type PostgresPool, type Selectable } from 'kysely';
+import { camelCaseResults, SnakeCaseDialect } from './names';
 import type { AccountTables } from './tables/accounts';
 import type { DiscoverTables } from './tables/discover';
 import type { EventTables } from './tables/events';
@@ -30,6 +25,6 @@ export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
 export const createDb = (pool: PostgresPool): Db =>
   new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool }),
+    plugins: [camelCaseResults],
   });
