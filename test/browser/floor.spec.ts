@@ -68,15 +68,15 @@ test("a no-show marked in the day book counts in the week's figures at once", as
   await bookApproved();
   server.clock.set('2027-03-05T20:45-03:00');
   const page = await openPhone({ as: owner, path: 'manage' });
-  const chart = page.getByRole('img', { name: /^No-shows/ });
+  const thisWeek = text(page, 'in the last 7 days').locator('..');
   await radio(page, 'No-shows').click();
-  await expect(chart).toHaveAccessibleName(/: 0$/);
+  await expect(thisWeek).toHaveText(/^0/);
 
   await tab(page, 'Day book').click();
   await button(page, /^Ana Souza, 2 people/).click();
   await button(sheet(page), /no-show/i).click();
   await tab(page, 'Tonight').click();
-  await expect(chart).toHaveAccessibleName(/: 1$/);
+  await expect(thisWeek).toHaveText(/^1/);
 });
 
 test('a reason being typed on Tonight outlives the arrival of sooner requests', async ({
