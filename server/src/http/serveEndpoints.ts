@@ -20,6 +20,7 @@ export function serveEndpoints(http: FastifyInstance, services: Services): void 
   const admit = createGate(services);
   const takeRequest = createLoadLimit(1000);
   const takeUpload = createLoadLimit(16);
+  const takeOwnUpload = createLoadLimit(8);
   http.decorateRequest('caller', undefined);
 
   for (const [key, handler] of modules.flatMap((module) => Object.entries(module.handlers))) {
@@ -34,7 +35,10 @@ export function serveEndpoints(http: FastifyInstance, services: Services): void 
       async onRequest(request, reply) {
         takeRequest(reply);
         request.caller = await admit(name, request, reply);
-        if (endpoint.upload) takeUpload(reply);
+        if (endpoint.upload) {
+          takeOwnUpload(reply, request.caller?.id);
+          takeUpload(reply);
+        }
         ignoreTypeOfEmptyBody(request);
       },
       preValidation: async (request) => prepareInput(request),

@@ -44,16 +44,24 @@ test.each([
   expect(await answer).toEqual([413, 'TOO_LARGE']);
 });
 
-test('a seventeenth upload is turned away without waiting for the sixteen under way', async () => {
-  const guest = await aPerson(server);
-  const uploads = times(17).map(() => announce(guest, '/photos', MULTIPART, '--cut--'.length));
-  const answers = uploads.map(({ answer }) => answer);
-  expect(await Promise.race(answers)).toEqual([503, 'UNAVAILABLE']);
+test.each([
+  { accounts: 1, taken: 8, refusal: [429, 'RATE_LIMITED'] },
+  { accounts: 3, taken: 16, refusal: [503, 'UNAVAILABLE'] },
+])(
+  'past $taken uploads under way by $accounts, the next is turned away at once',
+  async ({ accounts, taken, refusal }) => {
+    const guests = await Promise.all(times(accounts).map(() => aPerson(server)));
+    const uploads = times(taken + 1).map((_, index) =>
+      announce(guests[index % accounts], '/photos', MULTIPART, '--cut--'.length),
+    );
+    const answers = uploads.map(({ answer }) => answer);
+    expect(await Promise.race(answers)).toEqual(refusal);
 
-  for (const { sending } of uploads) sending.end('--cut--');
-  expect((await Promise.all(answers)).filter(([status]) => status === 400)).toHaveLength(16);
-  expect(verdict(await call(server, guest, 'uploadPhoto', picture))).toBe('ok');
-});
+    for (const { sending } of uploads) sending.end('--cut--');
+    expect((await Promise.all(answers)).filter(([status]) => status === 400)).toHaveLength(taken);
+    expect(verdict(await call(server, guests[0], 'uploadPhoto', picture))).toBe('ok');
+  },
+);
 
 test('an address and headers past 16 KB are refused like anything else', async () => {
   expect(verdict(await call(server, {}, 'suggestCities', { q: 'a'.repeat(17_000) }))).toBe(
