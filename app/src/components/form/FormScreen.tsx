@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Screen } from '../ui';
 import { SubmitButton } from './SubmitButton';
 import type { Submission } from './useSubmitForm';
-import { Screen } from '../ui';
 
 interface Props extends ComponentProps<typeof Screen> {
   form: Submission;

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { addressLine } from '@partiu/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useSignedIn } from '../../hooks/useMe';
@@ -7,12 +7,12 @@ import { useOrigin } from '../../hooks/useOrigin';
 import { useListAddressesQuery } from '../../services/api/addresses';
 import { useAppDispatch } from '../../store/hooks';
 import { cepChosen } from '../../store/origin';
+import { labelIcon } from '../addresses/labels';
+import { useActivateAddress } from '../addresses/useActivateAddress';
 import { CepField } from '../form/place/CepField';
 import type { FoundCep } from '../form/place/useCepLookup';
 import { QueryView } from '../query';
 import { Button, Panel, PanelRow, Sheet, SkeletonList } from '../ui';
-import { labelIcon } from '../addresses/labels';
-import { useActivateAddress } from '../addresses/useActivateAddress';
 import { DeviceRow } from './DeviceRow';
 import { useAcceptCityCentre } from './useAcceptCityCentre';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Space } from '../../utils/theme';
 import { Gradient, type GradientName } from './Gradient';
-import { makeStyles, useTheme } from './ThemeProvider';
 import { PressArea, type OptionalPress } from './PressArea';
+import { makeStyles, useTheme } from './ThemeProvider';
 
 type Props = OptionalPress & {
   padding?: Space;

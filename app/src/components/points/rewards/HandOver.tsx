@@ -1,10 +1,10 @@
 import type { Answer, Endpoints } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, IconTile, Screen, Stack, Text, Ticket } from '../../ui';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useManagedVenue } from '../../../hooks/useManagedVenue';
 import { space } from '../../../utils/theme';
+import { Button, IconTile, Screen, Stack, Text, Ticket } from '../../ui';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 export type Confirmed = Answer<Endpoints['confirmRedemption']>;
 
