@@ -35,9 +35,11 @@ export interface Lifecycle {
 function parseKept(endpoint: Endpoint, json: string | undefined) {
   try {
     const answer: unknown = JSON.parse(json ?? '');
-    const issues = endpoint.output?.safeParse(answer).error?.issues ?? [];
+    const issues = endpoint.output?.safeParse(answer, { reportInput: true }).error?.issues ?? [];
     // A newer server's enum value is no damage: the screens cope with it.
-    return issues.every(({ code }) => code === 'invalid_value') ? answer : undefined;
+    return issues.every(({ code, input }) => code === 'invalid_value' && typeof input === 'string')
+      ? answer
+      : undefined;
   } catch {
     return undefined;
   }
