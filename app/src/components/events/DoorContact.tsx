@@ -32,7 +32,7 @@ export function DoorContact({ event: { id, going }, contact: { fullName, phone }
     <>
       <Panel>
         <PanelRow
-          icon="id-card-outline"
+          icon="id-card"
           title={title}
           subtitle={[fullName, phone].filter(Boolean).join(' · ') || t('events.list.contactHint')}
           onPress={() => setOpen(true)}

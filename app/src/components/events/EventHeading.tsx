@@ -38,12 +38,12 @@ export function EventHeading({ event, now, cancelReason }: Props) {
       )}
       <Panel>
         <PanelRow
-          icon="calendar-outline"
+          icon="calendar"
           title={sentenceCase(formatDate(event.date, 'long'))}
           subtitle={[eventTime(event), countdown].filter(Boolean).join(' · ')}
         />
         <PanelRow
-          icon="people-outline"
+          icon="people"
           title={t('events.confirmed', counted(event.confirmedCount))}
           subtitle={
             event.capacity
@@ -52,7 +52,7 @@ export function EventHeading({ event, now, cancelReason }: Props) {
           }
         />
         <PanelRow
-          icon="storefront-outline"
+          icon="storefront"
           title={event.venueName}
           subtitle={t('events.page.venue')}
           onPress={() => navigation.navigate('Venue', { id: event.venueId })}

@@ -42,12 +42,12 @@ export function OwnerMenu({ event, isLive }: { event: EventSummary; isLive: bool
       <Sheet open={sheet === 'menu'} onClose={close} title={name}>
         <Panel>
           <PanelRow
-            icon="share-social-outline"
+            icon="share-social"
             title={t('events.page.share')}
             onPress={() => void share('event', event)}
           />
           <PanelRow
-            icon="copy-outline"
+            icon="copy"
             title={t('events.duplicate.action')}
             onPress={() => {
               close();
@@ -55,7 +55,7 @@ export function OwnerMenu({ event, isLive }: { event: EventSummary; isLive: bool
             }}
           />
           <PanelRow
-            icon="close-circle-outline"
+            icon="close-circle"
             tone="danger"
             title={t('events.cancel.action')}
             onPress={() => setSheet('cancel')}

@@ -41,7 +41,7 @@ export function BookingDetails({ booking, moment, onDone }: Props) {
       {!!phone && (
         <Panel>
           <PanelRow
-            icon="call-outline"
+            icon="call"
             title={t('reservations.ticket.call')}
             subtitle={phone}
             onPress={() => void openOutside(callLink(phone))}

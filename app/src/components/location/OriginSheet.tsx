@@ -65,7 +65,7 @@ function SavedAddresses({ onDone }: { onDone: () => void }) {
                 />
               ))}
               <PanelRow
-                icon="create-outline"
+                icon="create"
                 tone="neutral"
                 title={t('addresses.origin.manage')}
                 onPress={open('Addresses')}

@@ -31,6 +31,7 @@ export function Shelf<Item extends { id: string }>({
       <SectionHeader title={title} action={{ title: t('points.seeAll'), onPress: onSeeAll }} />
       <ScrollView
         horizontal
+        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         snapToInterval={width + space.sm}
         decelerationRate="fast"

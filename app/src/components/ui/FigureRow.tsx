@@ -68,7 +68,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   figure: {
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: space.xxs,
+    paddingHorizontal: 7,
     borderColor: colors.outline,
   },
   share: { flex: 1 },

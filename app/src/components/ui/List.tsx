@@ -14,6 +14,8 @@ export function List<Item>(props: ListProps<Item>) {
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
+      // A keyboard can then scroll a list that holds no buttons.
+      tabIndex={0}
       {...props}
     />
   );

@@ -88,6 +88,7 @@ export function Screen({
       )}
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.grow, padding]}
           refreshControl={

@@ -17,7 +17,7 @@ export function ReservationsScreen({ route, navigation }: ScreenProps<'Reservati
   if (!signedIn)
     return (
       <Screen large scroll title={t('reservations.list.title')}>
-        <SignInPrompt icon="ticket-outline" title={t('reservations.list.signIn')} />
+        <SignInPrompt icon="ticket" title={t('reservations.list.signIn')} />
       </Screen>
     );
 

@@ -36,6 +36,7 @@ export function PhotoCarousel({
       {photos.length > 0 && (
         <SwiperFlatList
           data={photos}
+          tabIndex={0}
           windowSize={3}
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}

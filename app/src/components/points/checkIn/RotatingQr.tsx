@@ -60,13 +60,14 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
       {!!batch.closedBecause && (
         <Notice tone="warning" message={failureSentence({ code: batch.closedBecause })} />
       )}
-      <Card gradient="hero" gap={roomy ? 'lg' : 'sm'} style={roomy && styles.poster}>
+      <Card gradient="hero" gap={roomy ? 'lg' : 'sm'}>
         {!batch.closedBecause && (
           <Text
             variant={roomy ? 'title' : 'subheading'}
             tone="onFill"
             align="center"
             maxFontSizeMultiplier={1.3}
+            style={roomy && styles.invite}
           >
             {t('points.qr.invite', { points: formatPoints(CHECK_IN_POINTS) })}
           </Text>
@@ -102,7 +103,7 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
 
 const useStyles = makeStyles(({ colors, radius, shadows }) => ({
   fill: { flexGrow: 1 },
-  poster: { paddingVertical: space.xl },
+  invite: { marginTop: space.xs },
   paper: {
     alignSelf: 'center',
     padding: QUIET_ZONE,

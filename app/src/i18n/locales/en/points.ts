@@ -52,7 +52,7 @@ export const points: typeof portuguese = {
   qr: {
     title: 'Check-in QR',
     label: 'Check-in QR for {{name}}',
-    invite: 'Scan with Partiu and earn {{points}}',
+    invite: 'Scan with Partiu\nand earn {{points}}',
     next: 'New code in {{seconds}} s',
     countdown: 'Time until the next code',
     ranOutTitle: 'Out of codes',

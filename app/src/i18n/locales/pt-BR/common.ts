@@ -60,7 +60,7 @@ export const common = {
     MyVenue: 'Meu lugar',
   },
   offline: {
-    banner: 'Sem conexão: dados salvos',
+    banner: 'Offline: só o que ficou salvo',
     title: 'Sem conexão',
     message: 'Assim que o sinal voltar, a gente carrega sozinho.',
     action: 'Para isso você precisa de conexão.',

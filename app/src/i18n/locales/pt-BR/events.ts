@@ -56,7 +56,7 @@ export const events = {
       cancel: 'Ficar na lista',
     },
     contact: 'Nome e telefone para a portaria',
-    contactHint: 'Opcional. Alguns lugares conferem o documento.',
+    contactHint: 'Opcional, para conferir o documento',
   },
   manage: {
     upcoming: 'Próximos',

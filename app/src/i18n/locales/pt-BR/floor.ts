@@ -19,7 +19,7 @@ export const floor = {
     checkIns: 'Check-ins',
     returningGuests: 'Clientes que voltaram',
     empty: 'Ainda sem números',
-    emptyHint: 'O gráfico começa no primeiro pedido ou check-in.',
+    emptyHint: 'O gráfico nasce com o primeiro cliente.',
     flat: 'Nada para mostrar nestas semanas.',
     latest: 'nos últimos 7 dias',
     before: 'Semana anterior: {{value}}',

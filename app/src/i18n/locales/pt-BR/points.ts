@@ -51,7 +51,7 @@ export const points = {
   qr: {
     title: 'QR de check-in',
     label: 'QR de check-in de {{name}}',
-    invite: 'Leia com o Partiu e\u00a0ganhe {{points}}',
+    invite: 'Leia com o Partiu\ne ganhe {{points}}',
     next: 'Novo código em {{seconds}} s',
     countdown: 'Tempo até o próximo código',
     ranOutTitle: 'Os códigos acabaram',
