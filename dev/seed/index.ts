@@ -17,12 +17,15 @@ const steps: SeedStep[] = [
   seedReviews,
 ];
 
-export async function seed(stage: Stage) {
+/** Fills an empty database around the present, or around `frozenAt`, where the clock then stays. */
+export async function seed(stage: Stage, frozenAt?: string) {
+  const returnToPresent = () => (frozenAt ? stage.clock.set(frozenAt) : stage.clock.reset());
+  returnToPresent();
   const people = await signInPeople(stage);
   const cast = { ...people, venues: await seedVenues(stage, people.owner) };
   for (const step of steps) {
     await step(stage, cast);
     // A step may move the clock to write history.
-    stage.clock.reset();
+    returnToPresent();
   }
 }

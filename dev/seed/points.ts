@@ -15,6 +15,7 @@ import { cycle, seededRandom } from './random';
 type Venue = Cast['venues'][number];
 
 const HISTORY_DAYS = 28;
+const CHECK_INS_TODAY = 23;
 const AT_ONCE = { concurrency: 8 };
 
 /** By days ago, the venue where the guest went. One more visit finishes the boteco's challenge. */
@@ -62,7 +63,8 @@ async function redeemCheapest(guest: Actor, { id }: Venue) {
 }
 
 export const seedPoints: SeedStep = async ({ db, clock }, { venues, guest, regulars }) => {
-  const today = serviceDayAt(clock.now(), OPERATOR_TIME_ZONE);
+  const now = clock.now();
+  const today = serviceDayAt(now, OPERATOR_TIME_ZONE);
   const goBack = (days: number, time: string) =>
     clock.set(slotStart(shiftDate(today, -days), time, OPERATOR_TIME_ZONE));
 
@@ -86,4 +88,12 @@ export const seedPoints: SeedStep = async ({ db, clock }, { venues, guest, regul
 
   goBack(1, '23:00');
   await redeemCheapest(guest, cycle(venues, 0));
+
+  // Last night's regulars may have been there less than twelve hours ago.
+  const lastNight = regularsAt(0, 1, regulars);
+  clock.set(now);
+  await checkIn(
+    cycle(venues, 0),
+    regulars.filter((regular) => !lastNight.includes(regular)).slice(0, CHECK_INS_TODAY),
+  );
 };

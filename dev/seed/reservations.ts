@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS, shiftDate } from '@partiu/contract';
-import { serviceDayAt, slotStart } from '@partiu/server/venueTime';
+import { HOUR_MS, MINUTE_MS, serviceDayOf, shiftDate } from '@partiu/contract';
+import { slotStart } from '@partiu/server/venueTime';
 import type { Stage } from '../server/stage';
 import type { Actor, Cast, SeedStep } from './cast';
 import { cycle } from './random';
@@ -8,7 +8,7 @@ import { writeHistory } from './reservationHistory';
 type House = Cast['venues'][number];
 
 const dayAt = (venue: House, daysAhead: number) =>
-  shiftDate(serviceDayAt(new Date(), venue.timeZone), daysAhead);
+  shiftDate(serviceDayOf(venue.localNow), daysAhead);
 
 /** The guest's tickets, in the order in which they were asked for. None blocks a booking nearby tonight. */
 const tickets = [
@@ -31,12 +31,12 @@ const requests = [
   { venue: 0, day: 0, partySize: 2 },
 ];
 
-async function giveTickets({ clock, sweep }: Stage, { guest, venues }: Cast) {
+async function giveTickets({ clock, sweep }: Stage, { guest, venues }: Cast, now: number) {
   for (const [index, { venue: place, day, fate, ...table }] of tickets.entries()) {
     const venue = cycle(venues, place);
     const date = dayAt(venue, day);
     const start = slotStart(date, table.slot, venue.timeZone).getTime();
-    clock.set(Math.min(start, Date.now()) - (tickets.length - index) * HOUR_MS);
+    clock.set(Math.min(start, now) - (tickets.length - index) * HOUR_MS);
     const { id } = await guest.createReservation({ venueId: venue.id, date, ...table });
     clock.advance(12 * MINUTE_MS);
 
@@ -64,17 +64,15 @@ async function askForTable(
   venue: House,
   day: number,
   table: { partySize: number },
+  now: number,
 ): Promise<unknown> {
   const date = dayAt(venue, day);
   const { items } = await who.listSlots({ id: venue.id, date });
-  const from = Math.max(
-    slotStart(date, '21:00', venue.timeZone).getTime(),
-    Date.now() + 2 * HOUR_MS,
-  );
+  const from = Math.max(slotStart(date, '21:00', venue.timeZone).getTime(), now + 2 * HOUR_MS);
   const free = items.find(({ available, startsAt }) => available && Date.parse(startsAt) >= from);
   return free
     ? who.createReservation({ venueId: venue.id, date, slot: free.slot, ...table })
-    : askForTable(who, venue, day + 1, table);
+    : askForTable(who, venue, day + 1, table, now);
 }
 
 async function waitForFullSlot({ guest, venues, regulars }: Cast) {
@@ -92,13 +90,14 @@ async function waitForFullSlot({ guest, venues, regulars }: Cast) {
 
 export const seedReservations: SeedStep = async (stage, cast) => {
   const { venues, regulars } = cast;
+  const now = stage.clock.now().getTime();
   // Those who ask below stay out of the history, which might already give them a table that day.
   const others = regulars.slice(requests.length).map(({ user }) => user.id);
   await writeHistory(stage, cycle(venues, 0), others);
   await waitForFullSlot(cast);
-  await giveTickets(stage, cast);
+  await giveTickets(stage, cast, now);
   for (const [index, { venue, day, ...table }] of requests.entries()) {
-    stage.clock.set(Date.now() - (requests.length - index) * 7 * MINUTE_MS);
-    await askForTable(cycle(regulars, index), cycle(venues, venue), day, table);
+    stage.clock.set(now - (requests.length - index) * 7 * MINUTE_MS);
+    await askForTable(cycle(regulars, index), cycle(venues, venue), day, table, now);
   }
 };

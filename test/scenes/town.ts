@@ -1,0 +1,65 @@
+import { MINUTE_MS } from '@partiu/contract';
+import { logins } from '../../dev/seed/logins';
+import { aPerson, aVenue, PAULISTA } from '../support/factories';
+import type { TestServer } from '../support/testServer';
+
+/** A Friday evening, whenever the scenes are played. */
+export const EVENING = '2027-03-05T20:40:00-03:00';
+
+const home = {
+  label: 'Casa',
+  cep: '01310100',
+  street: 'Avenida Paulista',
+  number: '1000',
+  district: 'Bela Vista',
+  city: 'São Paulo',
+  state: 'SP',
+  precision: 'device',
+  ...PAULISTA,
+} as const;
+
+/** On a seeded server: the people who hold the phones, and the records that the scenes' links name. */
+export async function meetTown(server: TestServer) {
+  // What the seed has just done would otherwise all be "0 min ago".
+  server.clock.advance(4 * MINUTE_MS);
+  const signIn = (role) => server.signIn(logins[role].email, logins[role].name);
+  const [guest, owner, host] = await Promise.all(['guest', 'owner', 'host'].map(signIn));
+  const newcomer = await server.signIn('bia@partiu.test', 'Beatriz Nogueira');
+  const newOwner = await aPerson(server, 'José Ramos');
+  await aVenue(newOwner, { published: false });
+  await guest.createAddress(home);
+
+  const venues = await server.db
+    .selectFrom('venues')
+    .innerJoin('users', 'users.id', 'venues.managerId')
+    .select(['venues.id', 'name', 'authSubject', 'displayName'])
+    .execute();
+  const longName = venues.find(({ name }) => name.length === 60);
+  const longNameOwner = await server.signIn(longName.authSubject, longName.displayName);
+  const boteco = owner.user.venues[0].id;
+  const dish = await server.db
+    .selectFrom('menuItems')
+    .innerJoin('menuSections', 'menuSections.id', 'sectionId')
+    .select('menuItems.id')
+    .where('venueId', '=', boteco)
+    .executeTakeFirstOrThrow();
+  const first = async (list) => (await list).items[0].id;
+
+  return {
+    server,
+    people: { guest, owner, host, newcomer, newOwner, longNameOwner },
+    ids: {
+      boteco,
+      longName: longName.id,
+      samba: await first(guest.listMyEvents({ when: 'upcoming' })),
+      table: await first(guest.listReservations({ when: 'upcoming' })),
+      code: await first(guest.listRedemptions()),
+      review: (await owner.listReviews({ id: boteco })).items.find(({ reply }) => !reply).id,
+      dish: dish.id,
+      email: newcomer.email,
+      gone: '00000000-0000-4000-8000-000000000000',
+    },
+  };
+}
+
+export type Town = Awaited<ReturnType<typeof meetTown>>;
