@@ -39,6 +39,8 @@ create table listings (
 
 create index listings_by_place on listings using spgist (place)
   include (id, max_party, category, crowd, crowd_updated_at, search_name, time_zone, open_cells, table_cells);
+-- A quarter of the size, and all that most searches read.
+create index listings_by_place_slim on listings using spgist (place) include (id, category, search_name);
 create index on listings (category);
 create index on listings (crowd, crowd_updated_at);
 create index listings_by_name on listings using gin (search_name gin_trgm_ops) with (gin_pending_list_limit = 256);

@@ -65,7 +65,9 @@ export async function nearest<Column extends keyof Row<'venues'>>(
   const matches = sql.join([...conditions, unseen], sql` and `);
   const within = (reach: unknown) =>
     sql`place <@ (select box_around(${rounded(origin.lat)}, ${rounded(origin.lng)}, ${reach}))`;
-  const everyMatch = sql`select id, ${chord} as chord from listings where ${matches}`;
+  const ranked = sql`select id, ${chord} as chord from listings`;
+  // Hidden from the conditions' indexes, which would list a common match for the whole country.
+  const matchesByRow = sql`(${matches}) is true`;
 
   const { rows } = await sql<Found<Column>>`
     with walk as (
@@ -75,9 +77,9 @@ export async function nearest<Column extends keyof Row<'venues'>>(
     ), reach as (
       select least(max(chord), ${edge}) from walk having count(*) = ${count}
     ), page as (
-      ${everyMatch} and exists (table reach) and ${within(sql`(table reach)`)}
+      ${ranked} where ${matchesByRow} and exists (table reach) and ${within(sql`(table reach)`)}
       union all
-      ${everyMatch} and not exists (table reach) and ${indexed ? sql`true` : within(edge)}
+      ${ranked} where ${matches} and not exists (table reach) and ${indexed ? sql`true` : within(edge)}
       order by chord, id limit ${opaque(count)}::int
     )
     select id, chord, ${sql.join(columns.map((column) => sql.ref(column)))}
