@@ -65,7 +65,7 @@ export function DeleteAccountSheet({ me, open, onClose }: Props) {
           onPress={run}
         />
         <Button
-          variant="ghost"
+          variant="secondary"
           title={t('account.deletion.keep')}
           disabled={busy}
           onPress={onClose}

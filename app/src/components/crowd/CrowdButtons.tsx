@@ -32,7 +32,7 @@ export function CrowdButtons() {
           {venue ? report.age : t('ui.loading')}
         </Text>
       </Stack>
-      <Row role="radiogroup" aria-label={t('venues.crowd')} align="stretch">
+      <Row stacks role="radiogroup" aria-label={t('venues.crowd')} align="stretch">
         {crowdLevels.map((level) => {
           const { icon, tone } = crowdLooks[level];
           const selected = level === chosen;

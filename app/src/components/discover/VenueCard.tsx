@@ -48,7 +48,7 @@ export function VenueCard({ venue, origin, ...extras }: Props) {
       onPress={() => navigation.navigate('Venue', { id: venue.id })}
       topLeft={<CrowdBadge venue={venue} />}
     >
-      <Row gap="sm" align="flex-start">
+      <Row stacks gap="sm" align="flex-start">
         <Text flex variant="subheading" numberOfLines={2}>
           {venue.name}
         </Text>
@@ -64,7 +64,7 @@ export function VenueCard({ venue, origin, ...extras }: Props) {
           </Text>
         </Row>
       </Row>
-      <Row gap="sm">
+      <Row stacks gap="sm">
         <Text flex variant="caption" tone="secondary" numberOfLines={1}>
           {kindAndDistrict(venue)}
         </Text>

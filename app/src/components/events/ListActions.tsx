@@ -24,7 +24,7 @@ export function ListActions({ event, now }: Props) {
     return <DisabledButton title={t(`events.list.${phase}`)} />;
   if (phase === 'running')
     return (
-      <Row>
+      <Row stacks>
         {event.going ? <OnTheList /> : <DisabledButton flex title={t('events.list.closed')} />}
         <CheckInButton flex />
       </Row>
@@ -103,7 +103,7 @@ function Going({ event, now }: Props) {
 
   return (
     <>
-      <Row>
+      <Row stacks>
         <OnTheList />
         <Button
           variant="secondary"

@@ -16,7 +16,7 @@ export function AnswerButtons({ booking }: { booking: Booking }) {
   });
 
   return (
-    <Row gap="sm">
+    <Row stacks gap="sm">
       <ReasonButton
         flex
         booking={booking}

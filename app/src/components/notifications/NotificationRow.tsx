@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { formatAge } from '../../utils/format';
 import type { Tone } from '../../utils/theme';
-import { Badge, Card, IconTile, makeStyles, Row, Stack, Text, type IconName } from '../ui';
+import {
+  Badge,
+  Card,
+  IconTile,
+  isLargeText,
+  makeStyles,
+  Row,
+  Stack,
+  Text,
+  type IconName,
+} from '../ui';
 
 type Look = { icon: IconName; tone: Tone };
 
@@ -47,7 +57,7 @@ export function NotificationRow({
       style={!isNew && styles.read}
     >
       <Row gap="sm" align="flex-start">
-        <IconTile {...(topicLooks[topic] ?? kindLooks[kind] ?? anyNews)} />
+        {!isLargeText() && <IconTile {...(topicLooks[topic] ?? kindLooks[kind] ?? anyNews)} />}
         <Stack flex gap="xxs">
           <Text variant="bodyStrong">{title}</Text>
           <Text tone="secondary">{body}</Text>

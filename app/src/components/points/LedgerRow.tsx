@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatNumber } from '../../utils/format';
-import { IconTile, Row, Stack, Text } from '../ui';
+import { IconTile, isLargeText, Row, Stack, Text } from '../ui';
 
 const looks = {
   check_in: { icon: 'qr-code', tone: 'brand' },
@@ -18,7 +18,7 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }) {
   const cause = entry.cause in looks ? entry.cause : 'other';
   return (
     <Row accessible gap="sm">
-      <IconTile round size={44} {...looks[cause]} />
+      {!isLargeText() && <IconTile round size={44} {...looks[cause]} />}
       <Stack flex gap="none">
         <Text variant="bodyStrong">{t(`points.history.causes.${cause}`)}</Text>
         <Text variant="caption" tone="secondary" numberOfLines={2}>

@@ -13,8 +13,8 @@ interface Props {
 
 export function SectionHeader({ title, subtitle, action }: Props) {
   return (
-    <Row>
-      <Stack flex gap="none">
+    <Row justify="space-between">
+      <Stack gap="none" style={styles.words}>
         <Text heading variant="heading">
           {title}
         </Text>
@@ -29,4 +29,7 @@ export function SectionHeader({ title, subtitle, action }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ action: { marginRight: -space.sm, maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  words: { flexShrink: 1 },
+  action: { marginRight: -space.sm, maxWidth: '50%' },
+});

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { space, type Space } from '../../utils/theme';
 import { isLargeText } from './isLargeText';
@@ -22,13 +23,20 @@ export function Stack({ gap = 'sm', align, justify, flex, style, ...rest }: Prop
   );
 }
 
-export function Row({
-  gap = 'xs',
-  align = 'center',
-  wrap,
-  style,
-  ...rest
-}: Props & { wrap?: boolean }) {
+interface RowProps extends Props {
+  wrap?: boolean;
+  /** Under large text, each child gets a line of its own. */
+  stacks?: boolean;
+}
+
+export function Row({ gap = 'xs', align = 'center', wrap, stacks, style, ...rest }: RowProps) {
+  if (stacks && isLargeText()) {
+    return (
+      <Stack {...rest} gap="xs" style={style}>
+        {Children.map(rest.children, (child) => child && <Row>{child}</Row>)}
+      </Stack>
+    );
+  }
   const wraps = wrap ?? (rest.justify === 'space-between' && isLargeText());
   return (
     <Stack

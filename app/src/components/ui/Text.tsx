@@ -2,6 +2,8 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import type { Theme, Tone } from '../../utils/theme';
 import { useTheme } from './ThemeProvider';
 
+const BODY_SIZE = 15;
+
 export type TextTone = Tone | 'default' | 'secondary' | 'quiet' | 'link' | 'onFill';
 
 export function inkOf({ colors, tones }: Theme, tone: TextTone) {
@@ -19,6 +21,9 @@ export function inkOf({ colors, tones }: Theme, tone: TextTone) {
       return tones[tone].text;
   }
 }
+
+/** Body text may double. Headings gain as many points as it does: doubled, their words would break. */
+const growthLimit = (fontSize: number) => (fontSize > BODY_SIZE ? 1 + BODY_SIZE / fontSize : 2);
 
 interface Props extends TextProps {
   variant?: keyof Theme['type'];
@@ -44,6 +49,7 @@ export function Text({
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
+      maxFontSizeMultiplier={growthLimit(theme.type[variant].fontSize)}
       style={[
         theme.type[variant],
         { color: color ?? inkOf(theme, tone), textAlign: align },

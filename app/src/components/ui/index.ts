@@ -22,6 +22,7 @@ export { HeroList } from './HeroList';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { isLargeText } from './isLargeText';
 export { List } from './List';
 export { Logo } from './Logo';
 export { Notice } from './Notice';

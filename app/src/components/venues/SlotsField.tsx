@@ -31,7 +31,7 @@ export function SlotsField({ value, onChange }: Props) {
   return (
     <Panel padded title={t('venues.tables.when')}>
       <Stack gap="xxs">
-        <Row gap="sm" align="flex-end">
+        <Row stacks gap="sm" align="flex-end">
           {(['first', 'last'] as const).map((end) => (
             <Stack key={end} flex>
               <DateTimeField

@@ -11,13 +11,13 @@ import { TabRow, type TabItem } from '../../components/discover/venue/TabRow';
 import { useTabList, venueTabs, type VenueTab } from '../../components/discover/venue/useTabList';
 import { VenueHeader } from '../../components/discover/venue/VenueHeader';
 import { QueryView, usePullToRefresh } from '../../components/query';
-import { HeroList, IconButton, SegmentedTabs, SkeletonList } from '../../components/ui';
+import { HeroList, IconButton, SegmentedTabs, Skeleton, SkeletonList } from '../../components/ui';
 import { useShareLink } from '../../hooks/useShareLink';
 import type { ScreenProps } from '../../navigation/types';
 import { selectVenueCard } from '../../services/api/discover';
 import { useGetVenueQuery } from '../../services/api/venues';
 import { useAppSelector } from '../../store/hooks';
-import { layout, space } from '../../utils/theme';
+import { layout, radius, space } from '../../utils/theme';
 
 /** The tabs and the space around them, which end the list's header. */
 const TABS_HEIGHT = 84;
@@ -54,7 +54,12 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
     <QueryView
       query={{ ...query, data: card, currentData: card }}
       screen={{}}
-      skeleton={<SkeletonList shape="card" count={2} />}
+      skeleton={
+        <>
+          <Skeleton height={220} radius={radius.xl} />
+          <SkeletonList shape="row" />
+        </>
+      }
     >
       {(card) => (
         <HeroList<TabItem>

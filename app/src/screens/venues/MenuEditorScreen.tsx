@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Chip,
   EmptyState,
+  IconButton,
   List,
   Screen,
   SearchField,
@@ -69,9 +69,9 @@ function MenuOutline({ sections }: { sections: MenuSection[] }) {
       title={t('venues.menu.title')}
       actions={
         !sorting && (
-          <Chip
+          <IconButton
             icon="swap-vertical"
-            title={t('venues.menu.sort')}
+            label={t('venues.menu.sort')}
             onPress={() => setSorting('items')}
           />
         )

@@ -105,7 +105,7 @@ export function PlaceFields<Values extends PlaceValues, Output>({
         onAnswer={takeCep}
       />
       {/* The city comes first, so that the keyboard does not cover its suggestions. */}
-      <Row gap="sm" align="flex-start">
+      <Row stacks gap="sm" align="flex-start">
         <FormTextField {...typing('city')} {...thenOn('state')} style={styles.wide} />
         <TextField
           ref={state.field.ref}
@@ -136,7 +136,7 @@ export function PlaceFields<Values extends PlaceValues, Output>({
         />
       )}
       <FormTextField {...typing('street')} {...thenOn('number')} autoComplete="address-line1" />
-      <Row gap="sm" align="flex-start">
+      <Row stacks gap="sm" align="flex-start">
         <FormTextField
           control={control}
           name="number"

@@ -22,7 +22,7 @@ export function SpanFields({ span, onChange, onRemove }: Props) {
   const note = noteOn(span);
   return (
     <Stack gap="xxs">
-      <Row align="flex-end">
+      <Row stacks align="flex-end">
         {(['opens', 'closes'] as const).map((end) => (
           <Stack key={end} flex>
             <DateTimeField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateMenuItemMutation } from '../../../services/api/venues';
 import { formatMoney } from '../../../utils/format';
 import { photoUri } from '../../../utils/photoUri';
-import { Card, Icon, makeStyles, Photo, Stack, Text, Touchable } from '../../ui';
+import { Card, Icon, isLargeText, makeStyles, Photo, Stack, Text, Touchable } from '../../ui';
 import { MoveButtons } from './MoveButtons';
 import { reorder } from './reorder';
 import { useQuickEdit } from './useQuickEdit';
@@ -41,10 +41,12 @@ export function ItemLine({ item, section, sorting }: Props) {
         style={styles.main}
         onPress={() => navigation.navigate('MenuItemEditor', { id })}
       >
-        <Photo
-          uri={photoUri(item.photo, 'thumb')}
-          style={[styles.photo, soldOut && styles.faded]}
-        />
+        {!isLargeText() && (
+          <Photo
+            uri={photoUri(item.photo, 'thumb')}
+            style={[styles.photo, soldOut && styles.faded]}
+          />
+        )}
         <Stack flex gap="none">
           <Text variant="bodyStrong" tone={soldOut ? 'quiet' : 'default'} numberOfLines={2}>
             {name}
