@@ -4,7 +4,7 @@ const SCALE = 2;
 
 /** Grows each text as a phone would: icons stay, and `maxFontSizeMultiplier` holds. */
 const GROW = `new MutationObserver(() => {
-  const texts = [...document.querySelectorAll(':is([dir], input, textarea):not([data-grown])')].map((node) => {
+  const texts = [...document.querySelectorAll(':is([dir], [dir] > span, input, textarea):not([data-grown])')].map((node) => {
     let scale = ${SCALE};
     let fiber = node[Object.keys(node).find((key) => key.startsWith('__reactFiber'))];
     for (let up = 0; fiber && up < 5; up++, fiber = fiber.return) {

@@ -1,10 +1,13 @@
-import { i18n } from '@partiu/app/src/i18n';
+import { createRequire } from 'node:module';
 import { expect, type Browser, type Page, type Request } from '@playwright/test';
 import pMap from 'p-map';
 import { startFrontServer } from '../browser/support/frontServer';
 import { launchPhone, type PhoneOptions } from '../browser/support/phone';
 import { catalogue, type Phone } from './catalogue';
 import type { Town } from './town';
+
+// The app is not a package of ES modules, and Playwright cannot import its names.
+const { i18n } = createRequire(import.meta.url)('../../app/src/i18n/index.ts');
 
 export interface Shown {
   name: string;
@@ -56,7 +59,7 @@ function watchStillness(page: Page, { network }: Phone) {
 
 function press(page: Page, label: string | RegExp, language: string) {
   const name =
-    typeof label === 'string' ? new RegExp(`^${i18n.getFixedT(language)(label as never)}`) : label;
+    typeof label === 'string' ? new RegExp(`^${i18n.getFixedT(language)(label)}`) : label;
   const control = page.getByRole('button', { name }).or(page.getByRole('tab', { name }));
   return control.first().tap();
 }
