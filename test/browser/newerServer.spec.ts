@@ -24,7 +24,7 @@ for (const side of ['guest', 'venue']) {
     test.slow();
     const { as, screens } = (await aTour(server))[side];
     const replaced = new Set();
-    let spared;
+    let spared = '';
     const page = await openPhone({
       as,
       path: 'account',

@@ -1,7 +1,7 @@
 import { anEvent } from '../support/events';
 import { aPerson, aVenue } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, tab, text } from './support/steps';
+import { button, tab } from './support/steps';
 
 const HOUR_MS = 3_600_000;
 const manaus = { city: 'Manaus', state: 'AM', lat: -3.1303, lng: -60.0234, offset: '-04:00' };
