@@ -13,7 +13,7 @@ interface Props {
 
 export function SectionHeader({ title, subtitle, action }: Props) {
   return (
-    <Row justify="space-between">
+    <Row gap="sm" justify="space-between">
       <Stack gap="none" style={styles.words}>
         <Text heading variant="heading">
           {title}
@@ -31,5 +31,5 @@ export function SectionHeader({ title, subtitle, action }: Props) {
 
 const styles = StyleSheet.create({
   words: { flexShrink: 1 },
-  action: { marginRight: -space.sm, maxWidth: '50%' },
+  action: { marginHorizontal: -space.sm },
 });
