@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@partiu/contract';
 import { anEvent } from '../support/events';
-import { aPerson } from '../support/factories';
-import { aPlace, balanceOf, visit } from '../support/points';
+import { aPerson, aPlace, visit } from '../support/factories';
+import { balanceOf } from '../support/points';
 import { expect, qrOn, qrSaying, test } from './support/camera';
 import { button, field, radio, tab, text } from './support/steps';
 

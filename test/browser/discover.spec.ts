@@ -2,11 +2,20 @@ import type { Page } from '@playwright/test';
 import { manyVenues } from '../support/discover';
 import { anEmail, aPerson, aVenue, kmNorthOf, PAULISTA } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, field, signInByMail, tab, text } from './support/steps';
+import {
+  button,
+  checkbox,
+  field,
+  radio,
+  signInByMail,
+  stored,
+  tab,
+  text,
+  toggle,
+} from './support/steps';
 
 const north = (km) => kmNorthOf(PAULISTA, km);
 const cards = (page: Page) => page.getByTestId('venue-card');
-const radio = (page, name) => page.getByRole('radio', { name });
 
 /** The names from top to bottom. A recycling list keeps its rows in any order in the page. */
 const expectListed = (page: Page, names: string[]) =>
@@ -130,8 +139,8 @@ test('filters keep what is open and as full as wanted, and a tap drops each', as
   const guest = await openPhone({ as: await aPerson(server), at: PAULISTA });
 
   await button(guest, 'Filters').click();
-  await guest.getByRole('switch', { name: 'Open now' }).click();
-  await guest.getByRole('checkbox', { name: 'Low' }).click();
+  await toggle(guest, 'Open now').click();
+  await checkbox(guest, 'Low').click();
   await button(guest, 'Show places').click();
   await expectListed(guest, ['Calmo']);
   await button(guest, 'Remove filter: Low').click();
@@ -150,7 +159,7 @@ test("a table for three shows each card's free slots, and one opens the form fil
   const guest = await openPhone({ as: person, at: PAULISTA });
 
   await button(guest, 'Filters').click();
-  await guest.getByRole('switch', { name: 'Find a table' }).click();
+  await toggle(guest, 'Find a table').click();
   await radio(guest, 'Saturday, 6 March').click();
   await button(guest, 'Increase: People').click();
   await button(guest, 'Show places').click();
@@ -198,9 +207,7 @@ test('with no signal the last list and venue come from the phone, and Reserve wa
   await aVenue(await aPerson(server));
   const guest = await openPhone({ as: await aPerson(server), at: PAULISTA });
   await cards(guest).click();
-  await expect
-    .poll(() => guest.evaluate(() => JSON.stringify(localStorage)))
-    .toContain('slotCapacity');
+  await expect.poll(() => stored(guest)).toContain('slotCapacity');
 
   await guest.route('**/api/**', (route) => route.abort());
   await guest.goto('');

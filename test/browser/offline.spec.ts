@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { anEvent } from '../support/events';
-import { PAULISTA } from '../support/factories';
-import { aReward, earn, visit } from '../support/points';
+import { PAULISTA, visit } from '../support/factories';
+import { aReward, earn } from '../support/points';
 import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
 import { button, field, radio, stored, tab, text } from './support/steps';

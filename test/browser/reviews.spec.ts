@@ -1,15 +1,13 @@
 import type { Page } from '@playwright/test';
 import buildServer from '../support/buildServer';
 import { anEvent } from '../support/events';
-import { aPerson } from '../support/factories';
-import { aPlace, visit } from '../support/points';
+import { aPerson, aPlace, aVisitor, visit } from '../support/factories';
 import { ops } from '../support/production';
-import { aVisitor } from '../support/reviews';
 import { expect, test } from './support/fixtures';
 import { button, field, radio, sheet, tab, text } from './support/steps';
 
 async function aReview(server, place, author, stars, comment) {
-  const guest = await aVisitor(server, place.owner, place, author);
+  const guest = await aVisitor(server, place, author);
   return guest.saveReview({ id: place.id, stars, comment });
 }
 

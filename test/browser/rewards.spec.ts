@@ -1,5 +1,5 @@
-import { aPerson, PAULISTA } from '../support/factories';
-import { aPlace, aReward, balanceOf, earn } from '../support/points';
+import { aPerson, aPlace, PAULISTA } from '../support/factories';
+import { aReward, balanceOf, earn } from '../support/points';
 import { expect, test } from './support/fixtures';
 import { button, field, stored, text } from './support/steps';
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { signInByMail, text } from './support/steps';
+import { signInByMail, stored, text } from './support/steps';
 import { aTour } from './support/tour';
 
 /** Runs in the page. What the app asks for with no answer in hand goes out; nothing later does. */
@@ -22,8 +22,6 @@ function allowOneRoundTrip() {
     );
   };
 }
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 for (const side of ['guest', 'venue']) {
   test(`each ${side} screen has its content after one round trip`, async ({

@@ -1,7 +1,7 @@
 import { anEvent } from '../support/events';
 import { aPerson, aVenue } from '../support/factories';
 import { expect, test } from './support/fixtures';
-import { button, tab } from './support/steps';
+import { button, radio, tab } from './support/steps';
 
 const HOUR_MS = 3_600_000;
 const manaus = { city: 'Manaus', state: 'AM', lat: -3.1303, lng: -60.0234, offset: '-04:00' };
@@ -32,7 +32,7 @@ for (const [timeZone, { offset, ...place }, hoursWrong] of [
         page.clock.setSystemTime(server.clock.now().getTime() + hoursWrong * HOUR_MS),
     });
 
-    await page.getByRole('radio', { name: '21:00' }).click();
+    await radio(page, '21:00').click();
     await expect(page.getByRole('radio', { name: '19:00', disabled: false })).toBeHidden();
     await button(page, 'Request for 2 · Today, 21:00').click();
     await expect(button(page, 'Bar do Zé, Fri, 5 Mar · 21:00, Pending')).toBeVisible();

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { aPerson, aVenue } from '../support/factories';
-import { aVisitor } from '../support/reviews';
+import { aPerson, aVenue, aVisitor } from '../support/factories';
 import { openApp } from './support/phone';
 import { useStandInServer } from './support/standInServer';
 import { fill, press, see } from './support/steps';
@@ -52,7 +51,7 @@ test('a link to the review form does not get around the check-in', async () => {
 test('a review needs stars, and takes 500 characters but not 501', async () => {
   const owner = await aPerson(server);
   const { id } = await aVenue(owner);
-  const guest = await aVisitor(server, owner, { id });
+  const guest = await aVisitor(server, { id, owner });
   await openApp(server, { as: guest, path: `venues/${id}/review` });
   await fill('Comment (optional)', '🍺'.repeat(501));
   await press('Publish review');

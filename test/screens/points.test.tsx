@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
-import { aPerson } from '../support/factories';
-import { aPlace, aReward, balanceOf, earn, qrOf } from '../support/points';
+import { aPerson, aPlace, qrOf } from '../support/factories';
+import { aReward, balanceOf, earn } from '../support/points';
 import { openApp } from './support/phone';
 import { useStandInServer } from './support/standInServer';
 import { fill, press, see } from './support/steps';

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import { anEvent } from './events';
-import { aPerson, aVenue, PAULISTA } from './factories';
-import { visit } from './points';
+import { aPerson, aVenue, PAULISTA, visit } from './factories';
 import { FRIDAY, SATURDAY } from './useServer';
 
 let lastPhone = 1000;

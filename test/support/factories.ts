@@ -32,3 +32,25 @@ export async function aVenue(owner: Person, { published = true, ...changes } = {
   });
   return owner.updateVenue({ id, published });
 }
+
+/** A published venue with an owner of its own. */
+export async function aPlace(server: Stage, changes = {}) {
+  const owner = await aPerson(server, 'Zé Ribeiro');
+  return { ...(await aVenue(owner, changes)), owner };
+}
+
+/** What the venue's QR shows just now, or its event's. */
+export async function qrOf({ id, owner }, event?) {
+  const { codes } = await (event ? owner.getEventQr({ id: event.id }) : owner.getVenueQr({ id }));
+  return codes[0].payload;
+}
+
+export const visit = async (guest: Person, place, event?) =>
+  guest.checkIn({ payload: await qrOf(place, event) });
+
+/** A guest who has checked in at the venue, and so may review it. */
+export async function aVisitor(server: Stage, place, name?) {
+  const guest = await aPerson(server, name);
+  await visit(guest, place);
+  return guest;
+}

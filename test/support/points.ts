@@ -1,21 +1,6 @@
 import { openChallenge } from '@partiu/server/modules/challenges/manage';
 import type { Person, Stage } from '../../dev/server/stage';
-import { aPerson, aVenue } from './factories';
-
-/** A published venue with an owner of its own. */
-export async function aPlace(server: Stage, changes = {}) {
-  const owner = await aPerson(server, 'Zé Ribeiro');
-  return { ...(await aVenue(owner, changes)), owner };
-}
-
-/** What the venue's QR shows just now, or its event's. */
-export async function qrOf({ id, owner }, event?) {
-  const { codes } = await (event ? owner.getEventQr({ id: event.id }) : owner.getVenueQr({ id }));
-  return codes[0].payload;
-}
-
-export const visit = async (guest: Person, place, event?) =>
-  guest.checkIn({ payload: await qrOf(place, event) });
+import { aPlace, visit } from './factories';
 
 const twoCheckIns = { title: 'Freguês', kind: 'checkins', target: 2, rewardPoints: 50 } as const;
 

@@ -1,6 +1,5 @@
 import type { Person, Stage } from '../../dev/server/stage';
-import { aPerson } from './factories';
-import { aPlace } from './points';
+import { aPerson, aPlace } from './factories';
 
 /** A venue with its owner and a guest, and short ways to book and answer there. */
 export async function aHouse(server: Stage, changes = {}) {

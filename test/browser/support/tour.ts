@@ -1,6 +1,6 @@
 import { anEvent } from '../../support/events';
-import { PAULISTA } from '../../support/factories';
-import { aChallenge, aReward, earn, visit } from '../../support/points';
+import { PAULISTA, visit } from '../../support/factories';
+import { aChallenge, aReward, earn } from '../../support/points';
 import { aHouse } from '../../support/reservations';
 import type { TestServer } from '../../support/testServer';
 

@@ -1,8 +1,7 @@
 import { endpoints } from '@partiu/contract';
 import { expect, test } from 'vitest';
-import { people } from '../../support/factories';
+import { aPlace, people } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aPlace } from '../../support/points';
 import { useServer } from '../../support/useServer';
 import { bare, fieldsOf, isPhotoUrl } from './inputs';
 import { samples } from './samples';

@@ -1,5 +1,5 @@
-import { anEmail, PAULISTA } from '../../support/factories';
-import { earn, qrOf } from '../../support/points';
+import { anEmail, PAULISTA, qrOf } from '../../support/factories';
+import { earn } from '../../support/points';
 import { SATURDAY } from '../../support/useServer';
 import { HOME, picture } from './scene';
 import { mailedCode } from './wire';

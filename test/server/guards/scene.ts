@@ -1,8 +1,8 @@
 import { shiftDate } from '@partiu/contract';
 import sharp from 'sharp';
 import { anEvent } from '../../support/events';
-import { aPerson, PAULISTA, people } from '../../support/factories';
-import { aChallenge, aPlace, aReward, earn, visit } from '../../support/points';
+import { aPerson, aPlace, PAULISTA, people, visit } from '../../support/factories';
+import { aChallenge, aReward, earn } from '../../support/points';
 import { FRIDAY } from '../../support/useServer';
 
 export const HOME = {

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { administer } from '../../../dev/server/databases';
 import { anEvent } from '../../support/events';
-import { aPerson } from '../../support/factories';
+import { aPerson, aPlace, visit } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aChallenge, aPlace, aReward, visit } from '../../support/points';
+import { aChallenge, aReward } from '../../support/points';
 import { createTestDatabase, startTestServer } from '../../support/testServer';
 import { deliveredTo, FRIDAY, SATURDAY } from '../../support/useServer';
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { aPerson, aVenue } from '../../support/factories';
+import { aPerson, aVenue, aVisitor } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
 import { ops } from '../../support/production';
-import { aVisitor } from '../../support/reviews';
 import { useServer } from '../../support/useServer';
 
 const server = useServer();
@@ -12,7 +11,7 @@ let owner, guest, id;
 beforeEach(async () => {
   owner = await aPerson(server);
   ({ id } = await aVenue(owner));
-  guest = await aVisitor(server, owner, { id });
+  guest = await aVisitor(server, { id, owner });
 });
 
 test('a reported review is listed, hidden and resolved', async () => {

@@ -1,8 +1,8 @@
 import { limits } from '@partiu/contract';
 import { expect, test } from 'vitest';
-import { aPerson, kmNorthOf } from '../../support/factories';
+import { aPerson, aPlace, kmNorthOf, visit } from '../../support/factories';
 import { outcome, tally } from '../../support/outcomes';
-import { aPlace, aReward, visit } from '../../support/points';
+import { aReward } from '../../support/points';
 import { useServer } from '../../support/useServer';
 
 const server = useServer();

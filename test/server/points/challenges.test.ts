@@ -1,9 +1,9 @@
 import { DAY_MS } from '@partiu/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { anEvent } from '../../support/events';
-import { aPerson, kmNorthOf } from '../../support/factories';
+import { aPerson, aPlace, kmNorthOf, visit } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aChallenge, anOperatorChallenge, aPlace, balanceOf, visit } from '../../support/points';
+import { aChallenge, anOperatorChallenge, balanceOf } from '../../support/points';
 import { at, FRIDAY, SATURDAY, useServer } from '../../support/useServer';
 
 const server = useServer();

@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@partiu/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { anEvent } from '../../support/events';
-import { aPerson } from '../../support/factories';
+import { aPerson, aPlace, qrOf, visit } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aPlace, balanceOf, qrOf, visit } from '../../support/points';
+import { balanceOf } from '../../support/points';
 import { at, FRIDAY, SATURDAY, useServer } from '../../support/useServer';
 
 const server = useServer();

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@partiu/contract';
 import { beforeEach, expect, test } from 'vitest';
-import { aPerson, people } from '../../support/factories';
+import { aPerson, aPlace, people, visit } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aChallenge, aPlace, earn, visit } from '../../support/points';
+import { aChallenge, earn } from '../../support/points';
 import { ops } from '../../support/production';
 import { useServer } from '../../support/useServer';
 

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@partiu/contract';
 import { beforeEach, expect, test } from 'vitest';
-import { aPerson, people } from '../../support/factories';
+import { aPerson, aPlace, people, qrOf } from '../../support/factories';
 import { outcome, tally } from '../../support/outcomes';
-import { aChallenge, aPlace, aReward, balanceOf, earn, qrOf } from '../../support/points';
+import { aChallenge, aReward, balanceOf, earn } from '../../support/points';
 import { useSecondProcess } from '../../support/secondProcess';
 import { useServer } from '../../support/useServer';
 

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@partiu/contract';
 import { randomCode } from '@partiu/server/modules/rewards/codes';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { aPerson } from '../../support/factories';
+import { aPerson, aPlace } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aPlace, aReward, balanceOf, earn } from '../../support/points';
+import { aReward, balanceOf, earn } from '../../support/points';
 import { useServer } from '../../support/useServer';
 
 const server = useServer();

@@ -3,9 +3,9 @@ import { transact } from '@partiu/server/db/transaction';
 import { clawBackVenuePoints } from '@partiu/server/modules/points/clawBack';
 import { refundVenueCodes, returnUnusedCodes } from '@partiu/server/modules/rewards/windUp';
 import { beforeEach, expect, test } from 'vitest';
-import { aPerson } from '../../support/factories';
+import { aPerson, aPlace } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aPlace, aReward, balanceOf, earn } from '../../support/points';
+import { aReward, balanceOf, earn } from '../../support/points';
 import { useServer } from '../../support/useServer';
 
 const server = useServer();

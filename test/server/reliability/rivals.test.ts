@@ -1,10 +1,8 @@
 import { shiftDate } from '@partiu/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { aPerson } from '../../support/factories';
+import { aPerson, aPlace, aVisitor, qrOf } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aPlace, qrOf } from '../../support/points';
-import { aVisitor } from '../../support/reviews';
 import { useDeployment } from './faults/deployment';
 
 // Races too narrow to meet by chance. The test is the rival, and stops a request at a lock.
@@ -66,7 +64,7 @@ test('a booking stands when a host who should hear of it is being deleted', asyn
 
 test('blocking an author who is being deleted finds no review', async () => {
   const { stage, venue, guest } = await cast();
-  const author = await aVisitor(stage, venue.owner, venue);
+  const author = await aVisitor(stage, venue);
   const review = await author.saveReview({ id: venue.id, stars: 1 });
   const block = () => guest.blockAuthor({ reviewId: review.id });
   expect(await against(DELETION, author.user.id, block)).toBe('NOT_FOUND');
@@ -92,7 +90,7 @@ test.each([
   ['review', 'NOT_FOUND'],
 ])("a %s does not slip past its venue's suspension", async (write, refusal) => {
   const { stage, venue, guest, book } = await cast();
-  const visitor = await aVisitor(stage, venue.owner, venue);
+  const visitor = await aVisitor(stage, venue);
   const payload = await qrOf(venue);
   const writes = {
     booking: book,

@@ -1,14 +1,13 @@
 import { beforeEach, expect, test } from 'vitest';
-import { aPerson, aVenue } from '../../support/factories';
+import { aPerson, aVenue, aVisitor } from '../../support/factories';
 import { outcome } from '../../support/outcomes';
-import { aVisitor } from '../../support/reviews';
 import { useSecondProcess } from '../../support/secondProcess';
 import { useServer } from '../../support/useServer';
 
 const server = useServer();
 const second = useSecondProcess(server);
 let owner, id;
-const visitor = (name?) => aVisitor(server, owner, { id }, name);
+const visitor = (name?) => aVisitor(server, { id, owner }, name);
 const reviews = (reader = server.nobody) => reader.listReviews({ id });
 
 beforeEach(async () => {

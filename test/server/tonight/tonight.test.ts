@@ -1,8 +1,7 @@
 import { MINUTE_MS, shiftDate } from '@partiu/contract';
 import { expect, test } from 'vitest';
 import { anEvent } from '../../support/events';
-import { aPerson } from '../../support/factories';
-import { visit } from '../../support/points';
+import { aPerson, visit } from '../../support/factories';
 import { aHouse } from '../../support/reservations';
 import { at, FRIDAY, SATURDAY, useServer } from '../../support/useServer';
 

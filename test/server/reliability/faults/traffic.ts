@@ -3,8 +3,8 @@ import { setTimeout } from 'node:timers/promises';
 import { DAY_MS, shiftDate } from '@partiu/contract';
 import { onTestFinished } from 'vitest';
 import { anEvent } from '../../../support/events';
-import { aPerson } from '../../../support/factories';
-import { aChallenge, aPlace, aReward } from '../../../support/points';
+import { aPerson, aPlace } from '../../../support/factories';
+import { aChallenge, aReward } from '../../../support/points';
 import type { Deployment } from './deployment';
 
 const PHONES = 4;

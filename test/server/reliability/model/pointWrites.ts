@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@partiu/contract';
-import { qrOf } from '../../../support/points';
+import { qrOf } from '../../../support/factories';
 import { byId, isOverdue, total, where, worksAt } from './state';
 import type { WriteKind } from './write';
 

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@partiu/contract';
 import type { Random } from '../../../../dev/seed/random';
 import { anEvent } from '../../../support/events';
-import { aPerson } from '../../../support/factories';
-import { aChallenge, aPlace, aReward } from '../../../support/points';
+import { aPerson, aPlace } from '../../../support/factories';
+import { aChallenge, aReward } from '../../../support/points';
 import { byId, isUpcoming, where } from './state';
 
 // Few people and fewer places, so that they are forever in each other's way.
