@@ -47,6 +47,7 @@ export const seedReviews: SeedStep = async ({ db, clock }, { venues, guest, regu
   const visits = await db
     .selectFrom('checkIns')
     .select(['userId', 'venueId', (eb) => eb.fn.max('at').as('at')])
+    .where('at', '<', new Date(now - WRITES_AFTER_MS))
     .groupBy(['userId', 'venueId'])
     // Newest first, so that the reviews left without words are the oldest.
     .orderBy('at', 'desc')
@@ -66,7 +67,7 @@ export const seedReviews: SeedStep = async ({ db, clock }, { venues, guest, regu
   for (const day of new Set(drafts.map((draft) => draft.day))) {
     const thatDay = drafts.filter((draft) => draft.day === day);
     const lastVisit = Math.max(...thatDay.map(({ at }) => at.getTime()));
-    clock.set(new Date(Math.min(now, lastVisit + WRITES_AFTER_MS)));
+    clock.set(lastVisit + WRITES_AFTER_MS);
     await pMap(
       thatDay,
       async ({ venue, author, stars, comment, reply }) => {

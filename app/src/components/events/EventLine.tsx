@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { photoUri } from '../../utils/photoUri';
 import { radius } from '../../utils/theme';
-import { Photo, Row, Stack, Text } from '../ui';
+import { isLargeText, Photo, Row, Stack, Text } from '../ui';
 
 interface Props {
   event: EventSummary;
@@ -15,7 +15,9 @@ interface Props {
 export function EventLine({ event, overline, children }: Props) {
   return (
     <Row gap="sm">
-      <Photo uri={photoUri(event.poster, 'card')} icon="musical-notes" style={styles.poster} />
+      {!isLargeText() && (
+        <Photo uri={photoUri(event.poster, 'card')} icon="musical-notes" style={styles.poster} />
+      )}
       <Stack flex gap="xxs">
         {!!overline && (
           <Text variant="overline" tone="link">

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { formatDate } from '../../utils/format';
 import { photoUri } from '../../utils/photoUri';
 import { radius, space } from '../../utils/theme';
-import { Photo, Row, Stack, Text, Ticket } from '../ui';
+import { isLargeText, Photo, Row, Stack, Text, Ticket } from '../ui';
 import { AfterMidnightNote } from './AfterMidnightNote';
 import { CancelButton } from './CancelButton';
 import { StatusBadge } from './StatusBadge';
@@ -34,7 +34,7 @@ export function ReservationTicket({ reservation, now, inList }: Props) {
   const stub = (
     <>
       <Row justify="space-between" wrap>
-        <Stack gap="none">
+        <Stack gap="none" style={styles.when}>
           <Text variant="subheading">{when}</Text>
           <Text variant="caption" tone="secondary">
             {t('reservations.people', { count: partySize })}
@@ -57,11 +57,13 @@ export function ReservationTicket({ reservation, now, inList }: Props) {
   return (
     <Ticket {...press} stub={stub} footer={ticketFooter(reservation, now)}>
       <Row gap="sm">
-        <Photo
-          uri={venue.photo && photoUri(venue.photo, 'thumb')}
-          icon="restaurant"
-          style={styles.photo}
-        />
+        {!isLargeText() && (
+          <Photo
+            uri={venue.photo && photoUri(venue.photo, 'thumb')}
+            icon="restaurant"
+            style={styles.photo}
+          />
+        )}
         <Stack flex gap="xxs" align="flex-start">
           <Text variant="subheading" numberOfLines={inList ? 2 : undefined}>
             {venue.name}
@@ -75,5 +77,6 @@ export function ReservationTicket({ reservation, now, inList }: Props) {
 
 const styles = StyleSheet.create({
   photo: { width: 64, height: 64, borderRadius: radius.md },
+  when: { flexShrink: 1 },
   cancel: { marginRight: -space.sm },
 });
