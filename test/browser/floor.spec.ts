@@ -1,7 +1,7 @@
 import { aPerson, people } from '../support/factories';
 import { aHouse } from '../support/reservations';
 import { expect, test } from './support/fixtures';
-import { button, field, radio, sheet, tab, text } from './support/steps';
+import { button, field, radio, sheet, signInByMail, tab, text } from './support/steps';
 
 test.beforeEach(({ server }) => server.clock.set('2027-03-05T18:00-03:00'));
 
@@ -116,4 +116,28 @@ test('the day book marks an arrival, undoes it, and closes a slot or the rest of
   await button(page, 'Close the rest of the day').click();
   await expect(button(page, 'Reopen the rest of the day')).toBeVisible();
   expect(Object.values(await slots())).toEqual(Array(4).fill('closed'));
+});
+
+test("staff sign in to the venue's side, and seat one walk-in after another", async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, venue } = await aHouse(server);
+  server.clock.set('2027-03-05T20:10-03:00');
+  const page = await openPhone();
+  await button(page, /^Sign in/).click();
+  await signInByMail(page, server, owner.email);
+  await tab(page, 'Day book').click();
+
+  await button(page, 'Take a booking').click();
+  await tab(page, 'Walk-in').click();
+  await field(page, "Guest's name").fill('Seu Jorge');
+  await button(page, 'Save booking').click();
+  await expect(page.getByRole('status')).toContainText('Booking saved');
+  // Forced, so that the tap does not wait for the toast above the button to go.
+  await button(page, 'Take a booking').click({ force: true });
+  await expect(field(page, "Guest's name")).toHaveValue('');
+  expect((await owner.listBookings({ id: venue.id })).items).toMatchObject([
+    { slot: '20:00', attendance: 'arrived' },
+  ]);
 });

@@ -30,12 +30,12 @@ export function openTab<Name extends TabName>(name: Name, params?: ScreenParams[
 
 const signInSteps = ['Welcome', 'SignInEmail', 'SignInCode', 'SignInName'];
 
-/** Takes the sign-in steps off the stack, which leaves the person where they were. */
-export function leaveSignIn(nextStep?: 'SignInName') {
+/** Takes the sign-in steps off the stack, which leaves the person where they were, or else at home. */
+export function leaveSignIn(home: 'GuestTabs' | 'VenueTabs', nextStep?: 'SignInName') {
   const state = navigationRef.getRootState();
   const before = state?.routes.filter(({ name }) => !signInSteps.includes(name)) ?? [];
   const routes = [
-    ...(before.length > 0 ? before : [{ name: 'GuestTabs' }]),
+    ...(before.length > 0 ? before : [{ name: home }]),
     ...(nextStep ? [{ name: nextStep }] : []),
   ];
   navigationRef.dispatch({ type: 'RESET', payload: { index: routes.length - 1, routes } });

@@ -16,12 +16,15 @@ export function useSessionRouting(navigatorReady: boolean) {
   const { t } = useTranslation();
   const toast = useToast();
   const expired = useAppSelector((state) => state.session.expired);
+  const me = useMe();
   const stage = useSessionStage();
   // Someone who closed the app before giving a name is asked again.
   const handled = useRef<typeof stage>(stage === 'unnamed' ? 'signedOut' : stage);
 
   const follow = useEffectEvent(() => {
-    if (stage !== 'signedOut') return leaveSignIn(stage === 'unnamed' ? 'SignInName' : undefined);
+    const home = me?.venues.length ? 'VenueTabs' : 'GuestTabs';
+    if (stage !== 'signedOut')
+      return leaveSignIn(home, stage === 'unnamed' ? 'SignInName' : undefined);
     navigationRef.reset({ routes: [{ name: 'Welcome' }] });
     if (expired) toast.info(t('errors.codes.UNAUTHENTICATED'));
   });

@@ -62,7 +62,7 @@ function ToastCard({ toast }: { toast: Toast }) {
   useAnnouncement(title ? `${title}. ${message}` : message);
 
   return (
-    <Animated.View style={[styles.place, { top: top + space.xs }, drop]}>
+    <Animated.View pointerEvents="box-none" style={[styles.place, { top: top + space.xs }, drop]}>
       <View style={styles.card}>
         <Row
           flex
@@ -103,7 +103,6 @@ const useStyles = makeStyles(({ colors, radius, shadows }) => ({
     left: space.md,
     right: space.md,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   card: {
     width: '100%',

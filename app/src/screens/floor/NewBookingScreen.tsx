@@ -84,6 +84,7 @@ function BookingForm({ date: firstDate, today }: Pick<DayBook, 'date' | 'today'>
             book={day}
             value={slot.field.value}
             onChange={slot.field.onChange}
+            suggest={source.value === 'walk_in'}
             missing={slot.fieldState.invalid}
           />
         )}
