@@ -25,7 +25,7 @@ test.each(
     [() => formatDay('2027-01-07', '2027-01-07'), 'Hoje', 'Today'],
     [() => formatDay('2027-01-01', '2026-12-31'), 'Amanhã', 'Tomorrow'],
     [() => formatDay('2027-01-09', '2027-01-07'), 'sáb, 9 jan', 'Sat, 9 Jan'],
-    [() => formatAge(minutesOn(2), now), 'há 0 min', '0 min ago'],
+    [() => formatAge(minutesOn(2), now), 'agora', 'now'],
     [() => formatAge(minutesOn(-179), now), 'há 2 h', '2 h ago'],
     [() => formatAge(minutesOn(-1440), now), 'há 1 dia', '1 day ago'],
     [() => formatCountdown(minutesOn(135), now), 'em 2 h 15 min', 'in 2 h 15 min'],

@@ -69,9 +69,10 @@ function formatSpan(minutes: number) {
   return i18n.t('common.days', { count: Math.floor(minutes / MINUTES_IN_DAY) });
 }
 
-/** `há 0 min`, `há 2 h`, `há 3 dias`, and after a month the date. */
+/** `agora`, `há 2 h`, `há 3 dias`, and after a month the date. */
 export function formatAge(instant: string, now: Date) {
-  const minutes = Math.max(0, differenceInMinutes(now, instant));
+  const minutes = differenceInMinutes(now, instant);
+  if (minutes <= 0) return i18n.t('common.now');
   return minutes > 30 * MINUTES_IN_DAY
     ? formatDate(instant, 'withYear')
     : i18n.t('common.ago', { span: formatSpan(minutes) });

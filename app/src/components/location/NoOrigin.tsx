@@ -25,7 +25,7 @@ export function NoOrigin() {
       action={{
         title: t('addresses.add'),
         icon: 'add',
-        onPress: () => (signedIn ? navigation.navigate('Addresses') : setTypingCep(true)),
+        onPress: () => (signedIn ? navigation.navigate('AddressForm') : setTypingCep(true)),
       }}
     >
       <Button

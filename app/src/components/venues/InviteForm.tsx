@@ -17,10 +17,10 @@ export function InviteForm() {
     schema: endpoints.inviteStaff.input,
     defaultValues: blank,
     send: (values) => inviteStaff({ id, ...values }).unwrap(),
-    onSaved() {
+    onSaved(_, { email }) {
       form.reset(blank);
       Keyboard.dismiss();
-      toast.success(t('venues.staff.invited'));
+      toast.success(t('venues.staff.invited', { email }));
     },
   });
 

@@ -1,5 +1,5 @@
 import { endpoints, type MenuSection } from '@partiu/contract';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, FormTextField, useSubmitForm } from '../../components/form';
 import { Button, Chip, ChipField } from '../../components/ui';
@@ -44,7 +44,11 @@ function SectionForm({ sections, section }: { sections: MenuSection[]; section?:
         ? updateSection({ id: section.id, name })
         : createSection({ id: venue.id, name })
       ).unwrap(),
-    onSaved: () => navigation.goBack(),
+    // A menu's first section leads straight on to its first dish.
+    onSaved: ({ id: sectionId }) =>
+      sections.length === 0
+        ? navigation.dispatch(StackActions.replace('MenuItemEditor', { sectionId }))
+        : navigation.goBack(),
   });
   const removal = useAction(
     async () => {

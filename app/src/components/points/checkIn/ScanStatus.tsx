@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { failureSentence } from '../../../i18n/failureSentence';
-import { Notice, Stack } from '../../ui';
+import { Notice } from '../../ui';
 import type { Scan } from './useScan';
 
 export function ScanStatus({
@@ -24,10 +24,11 @@ export function ScanStatus({
       );
     case 'refused':
       return (
-        <Stack gap="xs">
-          {scan.failure.arrived && <Notice tone="success" message={t('points.scanner.arrived')} />}
-          <Notice tone="danger" message={failureSentence(scan.failure)} />
-        </Stack>
+        <Notice
+          tone={scan.failure.arrived ? 'success' : 'danger'}
+          title={scan.failure.arrived ? t('points.scanner.arrived') : undefined}
+          message={failureSentence(scan.failure)}
+        />
       );
     default:
       return <Notice tone="neutral" icon="qr-code" message={t('points.scanner.aim')} />;

@@ -86,7 +86,7 @@ export const common: typeof portuguese = {
   notStaff: "You are not on that venue's staff.",
   discard: {
     title: 'Leave without saving?',
-    message: 'What you typed will be lost.',
+    message: 'Your changes will be lost.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

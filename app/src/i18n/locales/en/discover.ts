@@ -19,6 +19,7 @@ export const discover: typeof portuguese = {
     spoken: 'Crowd: {{level}}',
     updated: 'updated {{minutes}} min ago',
     stale: 'no recent update',
+    named: 'Crowd: {{age}}',
   },
   route: {
     action: 'Route',

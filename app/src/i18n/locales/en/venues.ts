@@ -249,7 +249,7 @@ export const venues: typeof portuguese = {
     emailHint: 'They sign in to Partiu with this address.',
     name: 'Name (optional)',
     send: 'Send invitation',
-    invited: 'They are on the staff now',
+    invited: '{{email}} is on the staff now',
     removeQuestion: 'Remove {{name}} from the staff?',
     removeHint: 'Their access ends at once.',
   },

@@ -84,7 +84,7 @@ export const common = {
   notStaff: 'Você não faz parte da equipe desse lugar.',
   discard: {
     title: 'Sair sem salvar?',
-    message: 'O que você digitou vai se perder.',
+    message: 'Suas alterações vão se perder.',
     confirm: 'Descartar',
     cancel: 'Continuar editando',
   },

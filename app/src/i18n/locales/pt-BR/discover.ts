@@ -17,6 +17,7 @@ export const discover = {
     spoken: 'Movimento: {{level}}',
     updated: 'atualizado há\u00a0{{minutes}}\u00a0min',
     stale: 'sem atualização recente',
+    named: 'Movimento {{age}}',
   },
   route: {
     action: 'Rota',

@@ -72,7 +72,7 @@ export const floor = {
     title: 'Agenda',
     search: 'Buscar pelo nome',
     all: 'Todas',
-    expected: 'Faltam',
+    expected: 'A chegar',
     gone: 'Canceladas',
     earlier: 'Antes',
     load: '{{booked}} de {{capacity}}',

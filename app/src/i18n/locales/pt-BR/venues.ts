@@ -53,7 +53,7 @@ export const venues = {
     photo: 'Coloque uma foto de capa',
     hours: 'Diga quando você abre',
     menu: 'Comece o cardápio',
-    door: 'Marque a entrada no mapa',
+    door: 'Marque onde fica a entrada',
     tables_zero: 'O lugar vai aparecer sem aceitar reservas. Para mudar, abra Mesas e reservas.',
     tables_one: 'Dá para reservar {{count}} mesa por dia. Para mudar, abra Mesas e reservas.',
     tables_other:
@@ -249,7 +249,7 @@ export const venues = {
     emailHint: 'É com ele que a pessoa entra.',
     name: 'Nome (opcional)',
     send: 'Enviar convite',
-    invited: 'Pronto, já faz parte da equipe',
+    invited: '{{email}} já faz parte da equipe',
     removeQuestion: 'Tirar {{name}} da equipe?',
     removeHint: 'O acesso acaba na hora.',
   },
