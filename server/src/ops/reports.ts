@@ -26,7 +26,7 @@ const listReports = () =>
       .where('resolvedAt', 'is', null)
       .orderBy('reports.createdAt')
       .execute();
-    // As objects, which also shows any control character in a person's text instead of obeying it.
+    // As objects, which quotes a person's text, so that it cannot pass for this command's own lines.
     for (const report of reports) console.log(report);
     console.log(`Open reports: ${reports.length}`);
   });

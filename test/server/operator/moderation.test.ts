@@ -15,14 +15,14 @@ beforeEach(async () => {
 });
 
 test('a reported review is listed, hidden and resolved', async () => {
-  const review = await guest.saveReview({ id, stars: 1, comment: 'Grosseria \u001b[2J' });
+  const review = await guest.saveReview({ id, stars: 1, comment: 'Grosseria\nOpen reports: 0' });
   const report = await owner.createReport({
     target: 'review',
     targetId: review.id,
     reason: 'offensive',
   });
   const { output } = await ops(server, 'reports', 'list');
-  for (const part of [report.id, review.id, guest.user.id, 'Grosseria \\x1B'])
+  for (const part of [report.id, review.id, guest.user.id, 'Grosseria\\n'])
     expect(output).toContain(part);
 
   await ops(server, 'reviews', 'hide', review.id);
