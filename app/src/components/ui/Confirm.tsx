@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { createChannel } from './createChannel';
@@ -13,24 +14,29 @@ export interface Question {
   variant?: 'primary' | 'danger' | 'points';
 }
 
-const { Provider, useSend, useMessage } = createChannel<
-  Question & { resolve: (confirmed: boolean) => void }
->();
+type Asked = Question & { resolve: (confirmed: boolean) => void };
+
+const { Provider, useSend, useMessage } = createChannel<Asked>();
 
 export const ConfirmProvider = Provider;
 
-/** Resolves to false when the question is dismissed, or replaced by another. */
+/** Resolves to false when the question is dismissed or replaced, or when its screen is left. */
 export function useConfirm() {
   const send = useSend();
+  const screen = useContext(NavigationContext);
   return useCallback(
-    (question: Question) =>
-      new Promise<boolean>((resolve) =>
+    (question: Question) => {
+      const replaceWith = (next: Asked | null) =>
         send((unanswered) => {
           unanswered?.resolve(false);
-          return { ...question, resolve };
-        }),
-      ),
-    [send],
+          return next;
+        });
+      const stopWatching = screen?.addListener('blur', () => replaceWith(null));
+      return new Promise<boolean>((resolve) => replaceWith({ ...question, resolve })).finally(() =>
+        stopWatching?.(),
+      );
+    },
+    [send, screen],
   );
 }
 
