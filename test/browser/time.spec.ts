@@ -35,7 +35,7 @@ for (const [timeZone, { offset, ...place }, hoursWrong] of [
     await radio(page, '21:00').click();
     await expect(page.getByRole('radio', { name: '19:00', disabled: false })).toBeHidden();
     await button(page, 'Request for 2 · Today, 21:00').click();
-    await expect(button(page, 'Bar do Zé, Fri, 5 Mar · 21:00, Pending')).toBeVisible();
+    await expect(button(page, 'Bar do Zé, Today · 21:00, Pending')).toBeVisible();
     const [table] = (await guest.listReservations()).items;
     expect(new Date(table.startsAt)).toEqual(new Date(`2027-03-05T21:00${offset}`));
 

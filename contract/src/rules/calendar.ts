@@ -44,3 +44,12 @@ export const serviceDayOf = (local: string) =>
 /** The local `YYYY-MM-DDTHH:MM` at which a service day's slot starts. */
 export const localStartOf = (date: string, slot: string) =>
   `${shiftDate(date, isAfterMidnight(slot) ? 1 : 0)}T${slot}`;
+
+/** A venue's present service day, worked out from one moment known both as an instant and on its clock. */
+export function venueToday(
+  { startsAt, localStartsAt }: Record<'startsAt' | 'localStartsAt', string>,
+  now: Date,
+) {
+  const offset = Date.parse(`${localStartsAt}:00Z`) - Date.parse(startsAt);
+  return serviceDayOf(new Date(now.getTime() + offset).toISOString().slice(0, 16));
+}

@@ -1,4 +1,4 @@
-import { dateOf, isAfterMidnight, serviceDayOf, timeOf, type EventSummary } from '@partiu/contract';
+import { dateOf, isAfterMidnight, timeOf, venueToday, type EventSummary } from '@partiu/contract';
 import { i18n } from '../../i18n';
 import { formatDate, formatDay, formatMoney, formatNumber } from '../../utils/format';
 
@@ -15,14 +15,7 @@ export function priceRange({ priceTiers }: EventSummary) {
   return from === to ? from : i18n.t('events.priceRange', { from, to });
 }
 
-/** An answer kept offline can outlive the `today` that came with it. */
-function venueToday({ today, startsAt, localStartsAt }: EventSummary, now: Date) {
-  const untilStart = Date.parse(startsAt) - now.getTime();
-  const wallClock = new Date(Date.parse(`${localStartsAt}:00Z`) - untilStart).toISOString();
-  const byPhone = serviceDayOf(wallClock.slice(0, 16));
-  return byPhone > today ? byPhone : today;
-}
-
+// Not the answer's own `today`, which a copy kept offline can outlive.
 const eventDay = (event: EventSummary, now: Date) => formatDay(event.date, venueToday(event, now));
 
 /** `23:00`, or `00:30 (early Sat)` for a party of Friday night. */

@@ -1,8 +1,14 @@
-import { canCancel, reservationStatusAt, type Reservation } from '@partiu/contract';
+import {
+  canCancel,
+  localStartOf,
+  reservationStatusAt,
+  venueToday,
+  type Reservation,
+} from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDate } from '../../utils/format';
+import { formatDay } from '../../utils/format';
 import { photoUri } from '../../utils/photoUri';
 import { radius, space } from '../../utils/theme';
 import { isLargeText, Photo, Row, Stack, Text, Ticket } from '../ui';
@@ -21,9 +27,10 @@ interface Props {
 export function ReservationTicket({ reservation, now, inList }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, venue, date, slot, partySize } = reservation;
+  const { id, venue, date, slot, startsAt, partySize } = reservation;
   const status = reservationStatusAt(reservation, now);
-  const when = `${formatDate(date)} · ${slot}`;
+  const today = venueToday({ startsAt, localStartsAt: localStartOf(date, slot) }, now);
+  const when = `${formatDay(date, today)} · ${slot}`;
   const press = inList
     ? {
         label: `${venue.name}, ${when}, ${t([`reservations.status.${status}`, 'reservations.status.unknown'])}`,
