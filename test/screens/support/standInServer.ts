@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createClient } from '../../../dev/server/client';
 
 /** One stand-in process for the file, with an empty database for each test. */
@@ -44,6 +45,8 @@ export function useStandInServer() {
   });
   beforeEach(async () => {
     server.url = await order('restart')();
+    // The last test's app can still have been saving when that test ended.
+    await AsyncStorage.clear();
   });
   afterAll(() => child.disconnect());
 
