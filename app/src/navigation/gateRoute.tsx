@@ -6,6 +6,7 @@ import { SignInPrompt } from '../components/shell/SignInPrompt';
 import { EmptyState, Screen } from '../components/ui';
 import { useManagedVenue } from '../hooks/useManagedVenue';
 import { useSignedIn } from '../hooks/useMe';
+import { openTab } from './actions';
 import { routes } from './routes';
 import { StaffGate } from './StaffGate';
 import type { ScreenName } from './types';
@@ -34,7 +35,11 @@ function OwnerGate({ children }: { children: ReactNode }) {
   if (useManagedVenue().role === 'owner') return children;
   return (
     <Screen scroll>
-      <EmptyState icon="lock-closed" title={t('venues.ownerOnly')} />
+      <EmptyState
+        icon="lock-closed"
+        title={t('venues.ownerOnly')}
+        action={{ title: t('floor.tonight.openBook'), onPress: () => openTab('DayBook') }}
+      />
     </Screen>
   );
 }

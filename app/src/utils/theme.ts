@@ -33,7 +33,14 @@ const type = {
 export const space = { none: 0, xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 };
 export const radius = { sm: 12, md: 16, lg: 20, xl: 28, full: 999 };
 export const motion = { fast: 200, normal: 300, slow: 500 };
-export const layout = { gutter: 20, target: 44, topBar: 56, tabBar: 72 };
+export const layout = {
+  gutter: 20,
+  target: 44,
+  topBar: 56,
+  tabBar: 72,
+  /** Below this height, headings and spare room give way so that the main thing stays in sight. */
+  tallScreen: 700,
+};
 
 /** Colours that sit on gradients and photos, so they are the same in both themes. */
 const fixed = {

@@ -54,7 +54,7 @@ export function DeleteAccountSheet({ me, open, onClose }: Props) {
           message={t('account.deletion.venues', { count: owned.length, names: owned.join(', ') })}
         />
       )}
-      <Stack gap="xs">
+      <Stack>
         <OfflineNote />
         <Button
           size="lg"
@@ -65,6 +65,7 @@ export function DeleteAccountSheet({ me, open, onClose }: Props) {
           onPress={run}
         />
         <Button
+          size="lg"
           variant="secondary"
           title={t('account.deletion.keep')}
           disabled={busy}

@@ -3,14 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { categoryIcons } from '../../utils/categoryIcons';
+import { layout } from '../../utils/theme';
 import { RadiusChips } from '../location/RadiusChips';
 import { Chip, ChipRow, IconButton, Row, SearchField, Stack, Text } from '../ui';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
 import type { VenueSearch } from './useVenueSearch';
-
-/** On a shorter screen the list's heading would push the first venue out of sight. */
-const TALL = 700;
 
 export function SearchControls({ search }: { search: VenueSearch }) {
   const { t } = useTranslation();
@@ -53,7 +51,7 @@ export function SearchControls({ search }: { search: VenueSearch }) {
         </ChipRow>
         <ActiveFilters search={search} />
       </Stack>
-      {height >= TALL && (
+      {height >= layout.tallScreen && (
         <Row wrap justify="space-between">
           <Text heading variant="heading">
             {t(filters.table ? 'discover.withTable' : 'discover.nearest')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, space, type Tone } from '../../utils/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { layout, radius, space, type Tone } from '../../utils/theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -22,8 +22,9 @@ export function EmptyState({ icon, title, message, tone = 'brand', action, child
   const { background } = useTheme().tones[tone];
   const isTrouble = tone === 'danger' || tone === 'warning';
   useAnnouncement(isTrouble ? title : undefined);
+  const hasRoom = useWindowDimensions().height >= layout.tallScreen;
   return (
-    <Stack gap="lg" align="center" justify="center" style={styles.frame}>
+    <Stack gap="lg" align="center" justify="center" style={[styles.frame, hasRoom && styles.roomy]}>
       <View style={styles.circle}>
         <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: background }]} />
         <IconTile round icon={icon} tone={tone} size={88} />
@@ -45,7 +46,8 @@ export function EmptyState({ icon, title, message, tone = 'brand', action, child
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 380, paddingVertical: space.xxl, paddingHorizontal: space.sm },
+  frame: { flexGrow: 1, paddingVertical: space.xxs, paddingHorizontal: space.sm },
+  roomy: { minHeight: 380, paddingVertical: space.xxl },
   circle: { width: 120, height: 120, alignItems: 'center', justifyContent: 'center' },
   halo: { borderRadius: radius.full, opacity: 0.45 },
   words: { width: '100%', maxWidth: 320 },

@@ -110,5 +110,5 @@ const useStyles = makeStyles(({ colors, radius, space, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, paddingVertical: 14, textAlignVertical: 'top' },
+  multiline: { minHeight: 92, marginVertical: 14, paddingVertical: 0, textAlignVertical: 'top' },
 }));

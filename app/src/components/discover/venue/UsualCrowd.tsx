@@ -73,7 +73,7 @@ export function UsualCrowd({ hours, localNow }: Props) {
         bars={night.map(({ hour, level }, index) => ({
           value: level,
           caption: index % Math.ceil(night.length / CAPTIONS) === 0 ? clock(hour) : undefined,
-          highlight: shown === today && hour === Number(localNow.slice(11, 13)),
+          highlight: !isSteady && hour === peak.hour,
         }))}
       />
     </Card>

@@ -14,8 +14,6 @@ export type QrBatch = Answer<Endpoints['getVenueQr']>;
 
 /** The light margin that a scanner needs around the pattern, in dark mode too. */
 const QUIET_ZONE = space.xl;
-/** On a shorter screen a large invitation would push the code under the tab bar. */
-const TALL = 700;
 
 interface Props {
   batch: QrBatch;
@@ -32,7 +30,7 @@ export function RotatingQr({ batch, receivedAt, onRetry }: Props) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const side = Math.min(width - 2 * (layout.gutter + space.md), height * 0.36);
-  const roomy = height >= TALL;
+  const roomy = height >= layout.tallScreen;
 
   const serverNow = Date.parse(batch.serverTime) + Math.max(0, usePhoneClock(1000) - receivedAt);
   const current = batch.codes
