@@ -1,26 +1,26 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import { readFileSync } from 'node:fs';
 import { createClient } from '../../dev/server/client';
 import { testSettings } from './testServer';
 
+const root = new URL('../..', import.meta.url);
+const { scripts } = JSON.parse(readFileSync(new URL('package.json', root), 'utf8'));
+
 /** Runs a built entry point with the settings of a deployment, and nothing else in its environment. */
-export function runBuilt(entry: 'main' | 'ops', args: string[], settings) {
+export function runBuilt(script: 'start' | 'ops', args: string[], settings) {
   const { appSecret, publicUrl } = testSettings();
-  const postgresLogin = Object.entries(process.env).filter(([name]) => /^(PG|HOME$)/.test(name));
+  const inherited = Object.entries(process.env).filter(([name]) => /^(PG|HOME$|PATH$)/.test(name));
   const env = {
-    ...Object.fromEntries(postgresLogin),
+    ...Object.fromEntries(inherited),
     APP_SECRET: appSecret,
     PUBLIC_URL: publicUrl,
     MAIL_FROM: 'Partiu <ola@partiu.test>',
     PORT: '0',
     ...settings,
   };
-  const child = spawn(
-    process.execPath,
-    [fileURLToPath(new URL(`../../server/dist/${entry}.js`, import.meta.url)), ...args],
-    { env },
-  );
+  // Through a shell, as npm runs it, so that a signal is shown to reach the program.
+  const child = spawn('sh', ['-c', `${scripts[script]} "$@"`, script, ...args], { cwd: root, env });
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding('utf8').on('data', (text) => (output += text));
@@ -37,7 +37,7 @@ export const ops = ({ databaseUrl }, ...args: string[]) =>
 
 /** `npm start`, once it listens. Needs at least DATABASE_URL and SMTP_URL. */
 export async function startProduction(settings) {
-  const { child, output, ended } = runBuilt('main', [], settings);
+  const { child, output, ended } = runBuilt('start', [], settings);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', function findAddress() {
       const address = /listening at (http[^"]+)"/.exec(output())?.[1];

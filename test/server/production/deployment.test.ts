@@ -115,7 +115,7 @@ test.each([
   ['PORT', 'eighty'],
   ['TRUST_PROXY', 'true'],
 ])('%s=%s stops it with a sentence that names the setting', async (name, value) => {
-  const { ended } = runBuilt('main', [], { ...settings, [name]: value });
+  const { ended } = runBuilt('start', [], { ...settings, [name]: value });
   expect(await ended).toEqual({
     status: 1,
     output: expect.stringMatching(`^Partiu cannot start. ${name} is not .*\n$`),
