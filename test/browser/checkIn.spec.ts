@@ -86,7 +86,7 @@ test("it keeps scanning after someone else's QR, and a code held in view is sent
   await expect(text(guest, "You're checked in!")).toBeVisible();
   expect(scans).toHaveLength(1);
 
-  await button(guest, 'Rate this place').click();
+  await button(guest, 'Rate this venue').click();
   await expect(radio(guest, '5 stars')).toBeVisible();
 });
 

@@ -103,7 +103,7 @@ test('search ignores accents, combines with a category, and offers a way back', 
   await expect(guest.getByRole('searchbox')).toBeFocused();
   await radio(guest, 'Pizza').click();
   await expect(text(guest, 'Nothing nearby matches')).toBeVisible();
-  await button(guest, 'Show all places').click();
+  await button(guest, 'Show all venues').click();
   await expectListed(guest, ['Casa do Açaí', 'Forno']);
 });
 
@@ -141,7 +141,7 @@ test('filters keep what is open and as full as wanted, and a tap drops each', as
   await button(guest, 'Filters').click();
   await toggle(guest, 'Open now').click();
   await checkbox(guest, 'Low').click();
-  await button(guest, 'Show places').click();
+  await button(guest, 'Show venues').click();
   await expectListed(guest, ['Calmo']);
   await button(guest, 'Remove filter: Low').click();
   await expectListed(guest, ['Cheio', 'Calmo']);
@@ -162,7 +162,7 @@ test("a table for three shows each card's free slots, and one opens the form fil
   await toggle(guest, 'Find a table').click();
   await radio(guest, 'Saturday, 6 March').click();
   await button(guest, 'Increase: People').click();
-  await button(guest, 'Show places').click();
+  await button(guest, 'Show venues').click();
   await expectListed(guest, ['Salão']);
   await expect(button(guest, /^Reserve .* at Salão/)).toHaveText(['19:30', '20:30']);
 

@@ -42,7 +42,7 @@ test('a whole Friday, with an owner, a host and three guests', async ({
   await test.step('Ana searches for a table, and is approved at once', async () => {
     await button(ana, 'Filters').click();
     await toggle(ana, 'Find a table').click();
-    await button(ana, 'Show places').click();
+    await button(ana, 'Show venues').click();
     await button(ana, 'Reserve 20:00 at Bar do Zé').click();
     await button(ana, /for 2 · Today, 20:00$/).click();
     await expect(text(ana, /^Approved$/)).toBeVisible();

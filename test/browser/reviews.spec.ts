@@ -22,7 +22,7 @@ test('Rate waits for a check-in, and a review moves the rating when made, edited
   const ana = await aPerson(server);
   const phone = await openPhone({ as: ana, path: `venues/${place.id}` });
   await expect(button(phone, 'Rate')).toBeDisabled();
-  await expect(text(phone, 'Check in here to rate this place.')).toBeVisible();
+  await expect(text(phone, 'Check in here to rate this venue.')).toBeVisible();
 
   await visit(ana, place);
   await phone.reload();
@@ -109,7 +109,7 @@ test('reports of a review, a venue and an event reach the operator, who hides th
   await button(phone, 'Report event').click();
   await sendReport('Something illegal');
   await phone.goto(`venues/${place.id}`);
-  await button(phone, 'Report this place').click();
+  await button(phone, 'Report this venue').click();
   await sendReport('False information');
   await tab(phone, 'Reviews').click();
   await button(phone, 'Options for the review by Caio P.').click();

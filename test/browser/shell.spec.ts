@@ -25,7 +25,7 @@ test('a link that needs an account signs in first, and has the tabs beneath it',
 
 test('unknown, damaged and dead links each offer a way on', async ({ server, openPhone }) => {
   const page = await openPhone({ as: await aPerson(server), path: 'no/such/place' });
-  await button(page, 'See places nearby').click();
+  await button(page, 'See venues nearby').click();
   await expect(tab(page, 'Discover')).toBeVisible();
   for (const id of ['0b7e', crypto.randomUUID()]) {
     await page.goto(`/${links.reservation(id)}`);

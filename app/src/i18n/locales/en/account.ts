@@ -31,7 +31,7 @@ export const account: typeof portuguese = {
     owner: 'Manage this venue',
     host: 'Work the door',
     guest: 'Switch to guest mode',
-    guestHint: 'Find places, reserve and earn points',
+    guestHint: 'Find venues, reserve and earn points',
     first: 'List my venue',
     firstHint: 'Run a bar, restaurant or club? Take reservations here.',
     another: 'List another venue',
@@ -152,7 +152,7 @@ export const account: typeof portuguese = {
     askDelete: 'Delete your review?',
     askDeleteHint: "It leaves the page and no longer counts in the venue's rating.",
     deleted: 'Review deleted.',
-    locked: "You can't rate this place yet",
+    locked: "You can't rate this venue yet",
   },
   reply: {
     action: 'Reply',

@@ -33,7 +33,7 @@ export const addresses: typeof portuguese = {
     saved: 'Saved',
     hint: "Tap an address to see what's near it.",
     empty: 'No addresses yet',
-    emptyHint: 'Save home, work or your hotel to see the nearest places first.',
+    emptyHint: 'Save home, work or your hotel to see the nearest venues first.',
     active: 'Active',
     unplaced: "Not on the map, so it can't be active. Edit it to fix that.",
     edit: 'Edit {{label}}',

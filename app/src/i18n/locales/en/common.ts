@@ -73,7 +73,7 @@ export const common: typeof portuguese = {
   notFound: {
     title: "We couldn't find that",
     message: 'It may have been taken down, or the link is incomplete.',
-    action: 'See places nearby',
+    action: 'See venues nearby',
   },
   crashed: {
     title: 'Something went wrong',

@@ -6,7 +6,7 @@ export const events: typeof portuguese = {
     title: 'No upcoming events nearby',
     message: 'When a venue around here announces a party, it shows up here.',
     widen: 'Search within {{km}} km',
-    explore: 'See places nearby',
+    explore: 'See venues nearby',
   },
   atVenue: 'Upcoming events',
   showMore: 'Show more events',

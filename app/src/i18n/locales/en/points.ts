@@ -17,8 +17,8 @@ export const points: typeof portuguese = {
     rewards: 'Spend your points',
     emptyTitle: 'No rewards nearby',
     emptyMessage:
-      'Rewards from places near you, and from those where you have checked in, show up here.',
-    findPlaces: 'Find places',
+      'Rewards from venues near you, and from those where you have checked in, show up here.',
+    findPlaces: 'Find venues',
     signInTitle: 'Going out pays off',
     signInMessage:
       'Sign in to earn points at every check-in, and trade them for drinks, desserts and entry.',
@@ -46,7 +46,7 @@ export const points: typeof portuguese = {
     newBalance: 'Your balance is now {{points}}',
     breakdown: '{{checkIn}} for the check-in + {{challenges}} from challenges',
     arrived: 'You are marked as arrived',
-    rate: 'Rate this place',
+    rate: 'Rate this venue',
     again: 'Scan another code',
   },
   qr: {
@@ -65,7 +65,7 @@ export const points: typeof portuguese = {
     until: 'Until {{date}}',
     awaits: 'Check in at {{venue}} to finish',
     emptyTitle: 'No open challenges',
-    emptyMessage: 'When a place near you opens one, it shows up here.',
+    emptyMessage: 'When a venue near you opens one, it shows up here.',
     anywhere: {
       checkins_one: 'Check in once, anywhere',
       checkins_other: 'Check in {{count}} times, anywhere',

@@ -62,7 +62,7 @@ export const reservations: typeof portuguese = {
     upcoming: 'Upcoming',
     past: 'Past',
     signIn: 'Your tables and lists live here',
-    findPlace: 'Find a place',
+    findPlace: 'Find a venue',
     empty: {
       upcoming: {
         title: 'Nothing planned yet',
@@ -84,7 +84,7 @@ export const reservations: typeof portuguese = {
     calledOff: 'Called off by the venue',
     reason: 'The venue says',
     answerComing: "We'll tell you as soon as the venue answers.",
-    place: 'The place',
+    place: 'The venue',
     seeVenue: 'See photos and menu',
     call: 'Call',
     given: 'What you told them',
