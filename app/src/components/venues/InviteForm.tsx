@@ -20,7 +20,7 @@ export function InviteForm() {
     onSaved(_, { email }) {
       form.reset(blank);
       Keyboard.dismiss();
-      toast.success(t('venues.staff.invited', { email }));
+      toast.show({ tone: 'success', title: t('venues.staff.invited'), message: email });
     },
   });
 

@@ -16,7 +16,7 @@ export const venues: typeof portuguese = {
     title: 'New venue',
     step: 'Step {{number}} of 2',
     what: {
-      title: 'What is your place called?',
+      title: 'What is your venue called?',
       message: 'It takes a few minutes, and nobody sees anything until you publish.',
     },
     where: {
@@ -111,7 +111,7 @@ export const venues: typeof portuguese = {
     count_one: '{{count}} photo',
     count_other: '{{count}} photos',
     used: '{{used}} of {{limit}}',
-    empty: 'Show off your place',
+    empty: 'Show off your venue',
     emptyHint: 'The room, the front, the dish that everyone orders. The first photo is the cover.',
     add: 'Add photos',
     full: 'There is no room for more. Remove a photo to add another.',
@@ -249,7 +249,7 @@ export const venues: typeof portuguese = {
     emailHint: 'They sign in to Partiu with this address.',
     name: 'Name (optional)',
     send: 'Send invitation',
-    invited: '{{email}} is on the staff now',
+    invited: 'Added to the staff',
     removeQuestion: 'Remove {{name}} from the staff?',
     removeHint: 'Their access ends at once.',
   },

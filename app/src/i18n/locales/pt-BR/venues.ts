@@ -249,7 +249,7 @@ export const venues = {
     emailHint: 'É com ele que a pessoa entra.',
     name: 'Nome (opcional)',
     send: 'Enviar convite',
-    invited: '{{email}} já faz parte da equipe',
+    invited: 'Entrou para a equipe',
     removeQuestion: 'Tirar {{name}} da equipe?',
     removeHint: 'O acesso acaba na hora.',
   },
