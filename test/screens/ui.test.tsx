@@ -1,8 +1,8 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import {
   Button,
   CodeBoxes,
@@ -15,19 +15,17 @@ import {
   useConfirm,
   useToast,
 } from '@partiu/app/src/components/ui';
-import { i18n } from '@partiu/app/src/i18n';
+import { show } from './support/show';
 import { fill, press, see } from './support/steps';
 
-beforeAll(() => i18n.changeLanguage('en'));
-
-async function show(part) {
-  render(<UiProvider appearance="light">{part}</UiProvider>);
-  // Icons draw once their font has loaded.
-  await act(async () => {});
-}
-
 const modals = () => screen.UNSAFE_queryAllByType(Modal);
-const pressAndroidBack = () => act(async () => fireEvent(modals().at(-1), 'requestClose'));
+
+/** By Android's back button, or by VoiceOver's escape gesture. */
+async function dismiss(title) {
+  const heading = await screen.findByText(title);
+  const event = Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose';
+  await act(async () => fireEvent(heading, event));
+}
 
 function Sheets() {
   const [open, setOpen] = useState('first');
@@ -51,12 +49,25 @@ function Sheets() {
   );
 }
 
+async function showInNavigator(Behind) {
+  const Stack = createNativeStackNavigator();
+  const navigation = createNavigationContainerRef();
+  await show(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Behind" component={Behind} />
+        <Stack.Screen name="Front">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  return navigation;
+}
+
 describe('a sheet', () => {
   test('stays open when its question is dismissed, and closes when it is confirmed', async () => {
     await show(<Sheets />);
-    await pressAndroidBack();
-    await see('Discard it?');
-    await pressAndroidBack();
+    await dismiss('First');
+    await dismiss('Discard it?');
     expect(screen.queryByText('Discard it?')).toBeNull();
     await see('First');
 
@@ -88,29 +99,53 @@ describe('a sheet', () => {
       </Sheet>
     );
     await show(stacked(true));
-    await waitFor(() => expect(modals().length).toBe(2));
+    await see('Above');
     screen.rerender(<UiProvider appearance="light">{stacked(false)}</UiProvider>);
+    expect(screen.queryByText('Above', { includeHiddenElements: true })).toBeNull();
     expect(modals().length).toBe(1);
     await waitFor(() => expect(modals().length).toBe(0));
   });
 
+  test('shares one modal with those above it on iOS, so that they can all go at once', async () => {
+    const navigation = await showInNavigator(() => (
+      <Sheet open onClose={jest.fn()} title="Below">
+        <Sheets />
+      </Sheet>
+    ));
+    await dismiss('First');
+    await see('Discard it?');
+    expect(modals().length).toBe(Platform.OS === 'ios' ? 1 : 3);
+
+    await act(async () => navigation.reset({ routes: [{ name: 'Front' }] }));
+    await waitFor(() => expect(modals().length).toBe(0));
+  });
+
   test('steps aside while another screen is in front', async () => {
-    const Stack = createNativeStackNavigator();
-    const navigation = createNavigationContainerRef();
-    await show(
-      <NavigationContainer ref={navigation}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Behind" component={Sheets} />
-          <Stack.Screen name="Front">{() => null}</Stack.Screen>
-        </Stack.Navigator>
-      </NavigationContainer>,
-    );
+    const navigation = await showInNavigator(Sheets);
     await see('First');
     await act(async () => navigation.navigate('Front'));
     await waitFor(() => expect(modals().length).toBe(0));
     await act(async () => navigation.goBack());
     await see('First');
   });
+});
+
+test.each([
+  ['covered', (navigation) => navigation.navigate('Front')],
+  ['closed', (navigation) => navigation.reset({ routes: [{ name: 'Front' }] })],
+])('a question is withdrawn as a no when its screen is %s', async (_, leave) => {
+  const answered = jest.fn();
+  const navigation = await showInNavigator(function Asker() {
+    const confirm = useConfirm();
+    const ask = () => confirm({ title: 'Delete it?', confirmTitle: 'Delete' }).then(answered);
+    return <Button title="Ask" onPress={() => void ask()} />;
+  });
+  await press('Ask');
+  await see('Delete it?');
+
+  await act(async () => leave(navigation));
+  await waitFor(() => expect(modals().length).toBe(0));
+  expect(answered.mock.calls).toEqual([[false]]);
 });
 
 test.each([

@@ -1,13 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  StyleSheet,
-  View,
-  type AccessibilityRole,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -19,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, space } from '../../utils/theme';
 import { IconButton } from './IconButton';
 import { SheetGround, SheetHandle } from './SheetChrome';
+import { SheetModal } from './SheetModal';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles } from './ThemeProvider';
@@ -38,7 +33,7 @@ export interface SheetProps {
 
 type Props = SheetProps & { overlay?: ReactNode };
 
-/** iOS freezes if two stacked modals go together, so the upper one goes without sliding out. */
+/** A sheet belongs to the one below it, so it goes at once when that one starts to slide out. */
 const SheetBelowStays = createContext(true);
 
 export function SheetWindow(props: Props) {
@@ -91,15 +86,7 @@ function MountedSheet({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // A browser drops a modal's `role` while another covers it; this older prop stays.
-      accessibilityRole={'dialog' as AccessibilityRole}
-      aria-label={title}
-      onRequestClose={askToClose}
-    >
+    <SheetModal title={title} onRequestClose={askToClose}>
       <GestureHandlerRootView
         aria-hidden={!open}
         onAccessibilityEscape={askToClose}
@@ -162,7 +149,7 @@ function MountedSheet({
         {/* While it slides out, a cover stops a second tap on its buttons. */}
         {open ? overlay : <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }
 
