@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Share, StyleSheet } from 'react-native';
 import { usualTable } from '@partiu/app/src/components/discover/filters';
+import { UsualCrowd } from '@partiu/app/src/components/discover/venue/UsualCrowd';
 import { wazeLink, whatsAppLink } from '@partiu/app/src/utils/outsideLinks';
 import { aVenue, kmNorthOf, PAULISTA, people } from '../support/factories';
 import { openApp } from './support/phone';
+import { show } from './support/show';
 import { useStandInServer } from './support/standInServer';
 import { fill, press, see } from './support/steps';
 
@@ -45,7 +47,7 @@ describe('Discover', () => {
 
     await see(/^updated \d min ago$/);
     await see('Açaí com granola');
-    await see('Check in here to rate this place.');
+    await see('Check in here to rate this venue.');
     expect(screen.getByRole('button', { name: 'Rate' })).toBeDisabled();
     expect(await screen.findByLabelText('Photo 1 of 2')).toBeOnTheScreen();
     await press('Share');
@@ -58,10 +60,29 @@ describe('Discover', () => {
     const { owner, guest } = await aGuestAtHome();
     await aVenue(owner, kmNorthOf(PAULISTA, 20));
     await openApp(server, { as: guest });
-    await see('No places within 15 km');
+    await see('No venues within 15 km');
     await press(/Widen to 50\skm/);
     await see('Bar do Zé');
   });
+});
+
+test("the usual crowd's chart highlights a night's peak, unless the night is steady", async () => {
+  const night = (weekday, levels) =>
+    levels.map((level, index) => ({ weekday, hour: 20 + index, level }));
+  const opacities = () =>
+    screen
+      .getByRole('img')
+      .findAllByType('View')
+      .flatMap(({ props }) => StyleSheet.flatten(props.style)?.opacity ?? []);
+  const hours = [...night('fri', [1, 2.8, 2]), ...night('sat', [2, 2, 2])];
+
+  await show(<UsualCrowd hours={hours} localNow="2027-03-05T19:00" />);
+  await see('Friday: busiest at 21h');
+  expect(opacities()).toEqual([0.45, 1, 0.45]);
+
+  await press('Next day');
+  await see('Saturday: Normal');
+  expect(opacities()).toEqual([1, 1, 1]);
 });
 
 test.each([

@@ -28,6 +28,28 @@ test('a price that could mean two things is asked again', async () => {
   await waitFor(async () => expect((await savedDish()).priceCents).toBe(123450));
 });
 
+test("only a menu's first section leads on to its first dish", async () => {
+  const owner = await aPerson(server);
+  const { id } = await aVenue(owner);
+  await openApp(server, { as: owner, path: 'manage/menu' });
+  async function addSection(name) {
+    await press('New section');
+    await fill('Section name', name);
+    await press('Save');
+  }
+
+  await addSection('Petiscos');
+  await fill('Name', 'Coxinha');
+  await fill('Price', '8,50');
+  await press('Save');
+  await addSection('Bebidas');
+  await screen.findByRole('button', { name: 'New item: Bebidas' });
+  expect((await owner.getMenu({ id })).items).toMatchObject([
+    { name: 'Petiscos', items: [{ name: 'Coxinha', priceCents: 850 }] },
+    { name: 'Bebidas', items: [] },
+  ]);
+});
+
 test('a dish is not left looking sold out when that was not saved', async () => {
   const { owner } = await aVenueWithADish();
   await openApp(server, { as: owner, path: 'manage/menu' });
