@@ -6,7 +6,7 @@ import { aPerson, aVenue, PAULISTA } from '../support/factories';
 import { everythingStored } from './support/device';
 import { openApp } from './support/phone';
 import { useStandInServer } from './support/standInServer';
-import { fill, press, see } from './support/steps';
+import { fill, press, see, seeFocusOn } from './support/steps';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
@@ -45,6 +45,15 @@ test('a CEP fills in the form, and the saved address becomes active', async () =
     cep: '01310100',
     number: '1000',
   });
+});
+
+test('each failed save leads to the first wrong field on the screen', async () => {
+  await openApp(server, { as: await aPerson(server), path: 'addresses/edit' });
+  for (const [label, text] of Object.entries({ City: 'Goioerê', State: 'PR', Street: 'Rua Um' })) {
+    await press('Save address');
+    await seeFocusOn(label);
+    await fill(label, text);
+  }
 });
 
 test('adding an unknown CEP to a saved address loses neither its fields nor its marked spot', async () => {

@@ -2,7 +2,7 @@ import { anEvent } from '../support/events';
 import { aPerson, aVenue } from '../support/factories';
 import { openApp } from './support/phone';
 import { useStandInServer } from './support/standInServer';
-import { fill, press, see } from './support/steps';
+import { fill, press, see, seeFocusOn } from './support/steps';
 
 const server = useStandInServer();
 
@@ -22,6 +22,19 @@ test('a guest joins a list and leaves it', async () => {
   await press('Leave list');
   await press('Leave');
   await see('0 confirmed');
+});
+
+test('a failed save leads to a blank price, although the address below it appeared earlier', async () => {
+  const { owner, id } = await aParty();
+  await openApp(server, { as: owner, path: `manage/events/edit?id=${id}` });
+  await press(/^At the venue/, 'switch');
+  await press('Save');
+  await seeFocusOn('City');
+
+  await press('Add a price');
+  await fill('Tier 3', 'Camarote');
+  await press('Save');
+  await seeFocusOn('Price 3');
 });
 
 test('the door finds a name without its accents and ticks it', async () => {

@@ -1,7 +1,7 @@
 /* global jest, afterAll, beforeAll, beforeEach */
 // The native side of each library, as its makers' own mocks give it.
-const { configure } = require('@testing-library/react-native');
-const { NativeModules } = require('react-native');
+const testing = require('@testing-library/react-native');
+const { NativeModules, TextInput } = require('react-native');
 
 require('react-native-gesture-handler/jestSetup');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -41,11 +41,17 @@ Object.assign(NativeModules.RNCNetInfo, {
   getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
 });
 
+// React Native's mock lacks this method of a real input. The answer is 4 if the other follows, or else 2.
+TextInput.prototype.compareDocumentPosition = function (other) {
+  const inputs = testing.screen.UNSAFE_getAllByType(TextInput).map(({ instance }) => instance);
+  return inputs.indexOf(other) > inputs.indexOf(this) ? 4 : 2;
+};
+
 // Hermes has none of these, and the linter cannot see a library reach for them.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'])
   delete Intl[name];
 
-configure({ asyncUtilTimeout: 20_000 });
+testing.configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => require('@react-native-async-storage/async-storage').clear());
 // Answers come over a real socket, at moments that no act() can cover.
 beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));

@@ -1,9 +1,10 @@
 import { limits, parsePrice, priceText } from '@partiu/contract';
 import { useState } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../utils/format';
 import { TextField, type TextFieldProps } from '../ui';
+import { useInput } from './useInput';
 
 interface Props<Input extends FieldValues, Output> extends Omit<
   TextFieldProps,
@@ -20,7 +21,7 @@ export function FormPriceField<Input extends FieldValues, Output>({
   ...input
 }: Props<Input, Output>) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useInput(control, name);
   const [text, setText] = useState(Number.isInteger(field.value) ? priceText(field.value) : '');
   const price = parsePrice(text);
   const problem =

@@ -1,5 +1,6 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../ui';
+import { useInput } from './useInput';
 
 const asTyped = (text: string) => text;
 const nullIfBlank = (text: string) => (text.trim() ? text : null);
@@ -31,7 +32,7 @@ export function FormTextField<Input extends FieldValues, Output>({
   onChangeText,
   ...input
 }: Props<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useInput(control, name);
   return (
     <TextField
       {...kinds[kind].keyboard}

@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { withSentences } from '../../i18n/withSentences';
 import type { Failure } from '../../services/api';
+import { focusFirstInvalid } from './useInput';
 
 interface Options<Input extends FieldValues, Output, Saved> {
   schema: z.ZodType<Output, Input>;
@@ -36,6 +37,7 @@ export function useSubmitForm<Input extends FieldValues, Output, Saved>({
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(withSentences(schema)),
     defaultValues,
+    shouldFocusError: false,
   });
   const [failure, setFailure] = useState<Failure | null>(null);
   const withoutAsking = useLeaveGuard(askBeforeLeaving && form.formState.isDirty);
@@ -56,6 +58,10 @@ export function useSubmitForm<Input extends FieldValues, Output, Saved>({
     },
   );
 
-  const submit = () => void form.handleSubmit((values) => run(values))();
+  const submit = () =>
+    void form.handleSubmit(
+      (values) => run(values),
+      (errors) => focusFirstInvalid(form.control, errors),
+    )();
   return { ...form, submit, busy, offline, failure, withoutAsking };
 }

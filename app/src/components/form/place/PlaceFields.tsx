@@ -1,10 +1,11 @@
 import { parseCep } from '@partiu/contract';
 import { type ReactNode, useRef, useState } from 'react';
-import { useController, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Stack, TextField } from '../../ui';
 import { FormTextField } from '..';
+import { useInput } from '../useInput';
 import { CepField } from './CepField';
 import { CitySuggestions } from './CitySuggestions';
 import type { PlaceForm, PlaceValues } from './placeValues';
@@ -34,8 +35,8 @@ export function PlaceFields<Values extends PlaceValues, Output>({
   const form = props.form as unknown as PlaceForm;
   const { control } = form;
   const { t } = useTranslation();
-  const cep = useController({ control, name: 'cep' });
-  const state = useController({ control, name: 'state' });
+  const cep = useInput(control, 'cep');
+  const state = useInput(control, 'state');
   const [city = '', lat, lng, precision] = useWatch({
     control,
     name: ['city', 'lat', 'lng', 'precision'],
