@@ -45,6 +45,19 @@ test('an old link falls back to today, and a day with nothing left offers the ne
   await see('Request for 6 · Tomorrow, 21:00');
 });
 
+test('a wait names its day as a ticket does', async () => {
+  await server.setClock('2027-03-05T23:00-03:00');
+  const { guest, table, inDays, bookByPhone } = await aHouseAndItsDays({ slotCapacity: 1 });
+  for (const wish of [{ slot: '00:30' }, { date: inDays(1) }, { date: inDays(2) }]) {
+    await bookByPhone(wish);
+    await guest.joinWaitlist(table(wish));
+  }
+  await openApp(server, { as: guest, path: 'reservations' });
+  await see('Today · 00:30 · 2 people');
+  await see('Tomorrow · 20:00 · 2 people');
+  await see('Sun, 7 Mar · 20:00 · 2 people');
+});
+
 test('an answer shows up with no push and no refresh', async () => {
   const { owner, guest, inDays, book } = await aHouseAndItsDays();
   const { id } = await book({ date: inDays(1) });

@@ -17,7 +17,7 @@ interface Props {
 export function SlotPicker({ venueId, day, choice }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { date, nextDate, myReservationId } = day;
+  const { date, today, nextDate, myReservationId } = day;
 
   if (myReservationId)
     return (
@@ -57,7 +57,11 @@ export function SlotPicker({ venueId, day, choice }: Props) {
         />
       )}
       {full.length > 0 && (
-        <WaitlistOffer table={{ venueId, date, partySize: choice.partySize }} slots={full} />
+        <WaitlistOffer
+          table={{ venueId, date, partySize: choice.partySize }}
+          slots={full}
+          today={today}
+        />
       )}
     </>
   );

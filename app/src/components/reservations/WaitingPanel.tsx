@@ -1,12 +1,17 @@
-import type { WaitlistEntry } from '@partiu/contract';
+import { HOUR_MS, serviceDayOf, type WaitlistEntry } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
 import { useLeaveWaitlistMutation } from '../../services/api/reservations';
-import { formatDate } from '../../utils/format';
+import { formatDay } from '../../utils/format';
 import { IconButton, Panel, PanelRow } from '../ui';
 
-function WaitingRow({ entry }: { entry: WaitlistEntry }) {
+/** An entry carries no zone. Brazil's other clocks start a new day within two hours of this one, before dawn. */
+const brasiliaToday = (now: Date) =>
+  serviceDayOf(new Date(now.getTime() - 3 * HOUR_MS).toISOString().slice(0, 16));
+
+function WaitingRow({ entry, today }: { entry: WaitlistEntry; today: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaveWaitlist] = useLeaveWaitlistMutation();
@@ -20,7 +25,7 @@ function WaitingRow({ entry }: { entry: WaitlistEntry }) {
     <PanelRow
       icon="notifications"
       title={name}
-      subtitle={[date && formatDate(date), slot, what].filter(Boolean).join(' · ')}
+      subtitle={[date && formatDay(date, today), slot, what].filter(Boolean).join(' · ')}
       onPress={() =>
         eventId
           ? navigation.navigate('Event', { id: eventId })
@@ -46,10 +51,11 @@ function WaitingRow({ entry }: { entry: WaitlistEntry }) {
 
 export function WaitingPanel({ entries }: { entries: WaitlistEntry[] }) {
   const { t } = useTranslation();
+  const today = brasiliaToday(useNow());
   return (
     <Panel title={t('reservations.waitlist.title')}>
       {entries.map((entry) => (
-        <WaitingRow key={entry.id} entry={entry} />
+        <WaitingRow key={entry.id} entry={entry} today={today} />
       ))}
     </Panel>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
-import { formatDate } from '../../utils/format';
+import { formatDay } from '../../utils/format';
 import { OfflineNote } from '../shell/OfflineNote';
 import { Button, Card, Panel, PanelRow, Sheet, Stack, Text } from '../ui';
 import { WaitlistButton } from './WaitlistButton';
@@ -9,10 +9,11 @@ import { WaitlistButton } from './WaitlistButton';
 interface Props {
   table: { venueId: string; date: string; partySize: number };
   slots: string[];
+  today: string;
 }
 
 /** Stands beside the full slots. With several, a sheet asks which of them to wait for. */
-export function WaitlistOffer({ table, slots }: Props) {
+export function WaitlistOffer({ table, slots, today }: Props) {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const [choosing, setChoosing] = useState(false);
@@ -44,7 +45,7 @@ export function WaitlistOffer({ table, slots }: Props) {
         open={choosing}
         onClose={() => setChoosing(false)}
         title={t('reservations.waitlist.join')}
-        subtitle={`${formatDate(table.date)} · ${t('reservations.people', { count: table.partySize })}`}
+        subtitle={`${formatDay(table.date, today)} · ${t('reservations.people', { count: table.partySize })}`}
       >
         <Panel>
           {slots.map((slot) => (
