@@ -25,19 +25,29 @@ interface Props<Data> {
   skeleton?: ReactNode;
   /** For content that is a whole screen: the other states are drawn in a `Screen` with these props. */
   screen?: ComponentProps<typeof Screen>;
+  /** In place of `skeleton`, one that is a whole screen itself. */
+  skeletonScreen?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
-export function QueryView<Data>({ query, skeleton, screen, children }: Props<Data>) {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  screen,
+  skeletonScreen,
+  children,
+}: Props<Data>) {
   const data = dataToShow(query);
   if (data !== undefined) return children(data);
 
-  const state =
-    query.error && !query.isFetching ? (
-      <FailureState error={query.error} onRetry={() => void query.refetch()} />
-    ) : (
-      (skeleton ?? <SkeletonList shape="row" />)
-    );
+  const failed = !!query.error && !query.isFetching;
+  if (skeletonScreen && !failed) return skeletonScreen;
+
+  const state = failed ? (
+    <FailureState error={query.error} onRetry={() => void query.refetch()} />
+  ) : (
+    (skeleton ?? <SkeletonList shape="row" />)
+  );
   return screen ? (
     <Screen scroll {...screen}>
       {state}

@@ -15,7 +15,7 @@ import { Ticket } from './Ticket';
 
 interface Props {
   width?: DimensionValue;
-  height?: number;
+  height?: DimensionValue;
   radius?: number;
 }
 

@@ -19,6 +19,7 @@ export { FigureRow } from './FigureRow';
 export { ScrollFrost } from './Frost';
 export { haptics } from './haptics';
 export { HeroList } from './HeroList';
+export { HeroSkeleton } from './HeroSkeleton';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

@@ -11,7 +11,14 @@ import { TabRow, type TabItem } from '../../components/discover/venue/TabRow';
 import { useTabList, venueTabs, type VenueTab } from '../../components/discover/venue/useTabList';
 import { VenueHeader } from '../../components/discover/venue/VenueHeader';
 import { QueryView, usePullToRefresh } from '../../components/query';
-import { HeroList, IconButton, SegmentedTabs, Skeleton, SkeletonList } from '../../components/ui';
+import {
+  HeroList,
+  HeroSkeleton,
+  IconButton,
+  SegmentedTabs,
+  Skeleton,
+  SkeletonList,
+} from '../../components/ui';
 import { useShareLink } from '../../hooks/useShareLink';
 import type { ScreenProps } from '../../navigation/types';
 import { selectVenueCard } from '../../services/api/discover';
@@ -54,11 +61,11 @@ export function VenueScreen({ route }: ScreenProps<'Venue'>) {
     <QueryView
       query={{ ...query, data: card, currentData: card }}
       screen={{}}
-      skeleton={
-        <>
-          <Skeleton height={220} radius={radius.xl} />
+      skeletonScreen={
+        <HeroSkeleton heroHeight={heroHeight}>
+          <Skeleton height={114} radius={radius.lg} />
           <SkeletonList shape="row" />
-        </>
+        </HeroSkeleton>
       }
     >
       {(card) => (

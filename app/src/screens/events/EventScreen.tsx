@@ -8,7 +8,7 @@ import { EventPoster } from '../../components/events/EventPoster';
 import { ListActions } from '../../components/events/ListActions';
 import { ReportSheet } from '../../components/moderation/ReportSheet';
 import { QueryView, usePullToRefresh } from '../../components/query';
-import { Button, HeroList, IconButton } from '../../components/ui';
+import { Button, HeroList, HeroSkeleton, IconButton, SkeletonList } from '../../components/ui';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useShareLink } from '../../hooks/useShareLink';
@@ -32,6 +32,11 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
     <QueryView<EventSummary>
       query={{ ...query, currentData: query.currentData ?? listed }}
       screen={{}}
+      skeletonScreen={
+        <HeroSkeleton>
+          <SkeletonList shape="row" />
+        </HeroSkeleton>
+      }
     >
       {(event) => (
         <HeroList
