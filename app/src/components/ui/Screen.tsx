@@ -26,9 +26,10 @@ interface Props extends TopBarProps {
   children?: ReactNode;
 }
 
-/** The padding of a screen's content, for a list's `contentContainerStyle`. */
+/** A list's `contentContainerStyle`: a screen's padding, and its full height for an empty state. */
 export function useListPadding() {
   return {
+    flexGrow: 1,
     paddingTop: space.xs,
     paddingHorizontal: layout.gutter,
     paddingBottom: useTabBarClearance(),
@@ -90,7 +91,7 @@ export function Screen({
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.grow, padding]}
+          contentContainerStyle={padding}
           refreshControl={
             onRefresh && (
               <RefreshControl
@@ -115,5 +116,4 @@ export function Screen({
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  grow: { flexGrow: 1 },
 }));
