@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../../utils/theme';
+import { layout, radius, space } from '../../utils/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { Photo } from './Photo';
@@ -38,7 +38,9 @@ export function PhotoCard({
       <Touchable label={label} onPress={() => onPress()}>
         <View>
           <Photo uri={uri} icon={icon} style={[styles.photo, { aspectRatio }]} />
-          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <View
+            style={[StyleSheet.absoluteFill, styles.overlay, !!topRight && styles.besideCorner]}
+          >
             <Row wrap>{topLeft}</Row>
           </View>
         </View>
@@ -55,6 +57,7 @@ export function PhotoCard({
 const styles = StyleSheet.create({
   photo: { borderTopLeftRadius: radius.lg - 1, borderTopRightRadius: radius.lg - 1 },
   overlay: { padding: space.sm },
+  besideCorner: { right: layout.target },
   body: { paddingHorizontal: space.md, paddingVertical: 14 },
   corner: { position: 'absolute', top: 10, right: 10 },
   footer: {
