@@ -65,7 +65,7 @@ test('someone waiting is told of a freed place, and lands on the form filled in'
   await button(page, 'Tell me if a place opens').click();
   await expect(button(page, 'Stop waiting')).toBeVisible();
   await page.goto('reservations');
-  await expect(text(page, 'Fri, 5 Mar · 20:00 · 3 people')).toBeVisible();
+  await expect(text(page, 'Today · 20:00 · 3 people')).toBeVisible();
 
   await holder.moveReservation({ id, status: 'cancelled' });
   await page.goto('notifications');
