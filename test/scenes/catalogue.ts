@@ -1,13 +1,19 @@
 /**
- * A scene is a link, then the buttons to press. `:name` in a link is one of the town's ids, and a
- * button is named by the key of its label, or by a pattern.
+ * A button to press, named by the key of its label or by a pattern, or one of the town's doors to
+ * scan until the sentence with that key shows.
  */
-type Scene = string | [link: string, ...presses: (string | RegExp)[]];
+export type Step = string | RegExp | { scan: string; until: string };
+
+/** A scene is a link, then its steps. `:name` in a link is one of the town's ids. */
+type Scene = string | [link: string, ...steps: Step[]];
 
 export interface Phone {
   /** One of the town's people. Without one, the phone is signed out. */
   heldBy?: string;
   network?: 'stalled' | 'failing' | 'lost';
+  permissions?: string[];
+  /** Keeps each celebration on screen until the next one replaces it. */
+  lingers?: boolean;
   scenes: Record<string, Scene>;
 }
 
@@ -21,6 +27,7 @@ const guest: Phone['scenes'] = {
   'long name': 'venues/:longName',
   route: ['venues/:longName', 'discover.route.action'],
   reserve: 'venues/:boteco/reserve?slot=21:30&partySize=4&date=2027-03-06',
+  'table held': 'venues/:tableVenue/reserve?date=:tableDate&slot=21:30',
   'reserve long name': 'venues/:longName/reserve',
   tickets: 'reservations',
   'past tickets': 'reservations?when=past',
@@ -94,6 +101,19 @@ export const catalogue: Record<string, Phone> = {
   guest: { heldBy: 'guest', scenes: guest },
   owner: { heldBy: 'owner', scenes: owner },
   host: { heldBy: 'host', scenes: { 'my venue': 'manage/venue', 'owner only': 'manage/rewards' } },
+  // These scenes save things, so they have a guest of their own.
+  'night out': {
+    heldBy: 'reveller',
+    permissions: ['camera'],
+    lingers: true,
+    scenes: {
+      'stale crowd': 'favourites',
+      'repeated scan': ['check-in', { scan: 'longName', until: 'errors.codes.ALREADY_CHECKED_IN' }],
+      'checked in': ['check-in', { scan: 'boteco', until: 'points.scanner.done' }],
+      'on the list': ['events/:samba', 'events.list.confirm'],
+      'table asked for': [guest.reserve as string, /·.*21:30$/],
+    },
+  },
   'long name': {
     heldBy: 'longNameOwner',
     scenes: { tonight: 'manage', qr: 'manage/qr', 'my venue': 'manage/venue' },
@@ -132,7 +152,11 @@ export const catalogue: Record<string, Phone> = {
       blocked: 'account/blocked',
     },
   },
-  loading: { heldBy: 'guest', network: 'stalled', scenes: { ...guestLists, venue: guest.venue } },
+  loading: {
+    heldBy: 'guest',
+    network: 'stalled',
+    scenes: { ...guestLists, venue: guest.venue, event: guest.event },
+  },
   error: { heldBy: 'guest', network: 'failing', scenes: { discover: '', venue: guest.venue } },
   offline: {
     heldBy: 'guest',

@@ -11,14 +11,14 @@ const heightAt = (width: number) => Math.round(width * (width < 360 ? 2 : 2.167)
 
 /** Writes contact sheets such as `dark-320-04.png` into the folder. */
 export async function photograph(browser: Browser, town: Town, options) {
-  const { folder, themes, widths, height, only, language, largeText } = options;
+  const { folder, themes, widths, height, only, language, largeText, camera } = options;
   const shots: (Shot & { variant: string })[] = [];
 
   const before = largeText ? imitateLargeText : undefined;
   const played = playScenes(
     browser,
     town,
-    { only, language, before, width: widths[0] },
+    { only, camera, language, before, width: widths[0] },
     async ({ name, page, settle }) => {
       for (const width of widths) {
         for (const colorScheme of themes) {

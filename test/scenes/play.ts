@@ -1,9 +1,11 @@
 import { createRequire } from 'node:module';
 import { expect, type Browser, type Page, type Request } from '@playwright/test';
 import pMap from 'p-map';
+import { qrSaying, type Camera } from '../browser/support/camera';
 import { startFrontServer } from '../browser/support/frontServer';
 import { launchPhone, type PhoneOptions } from '../browser/support/phone';
-import { catalogue, type Phone } from './catalogue';
+import { qrOf } from '../support/factories';
+import { catalogue, type Phone, type Step } from './catalogue';
 import type { Town } from './town';
 
 // The app is not a package of ES modules, and Playwright cannot import its names.
@@ -41,6 +43,12 @@ const STIRS = `new Promise((resolve) => {
   tick();
 })`;
 
+/** Nothing that a scene waits for takes a second, and whatever ends a celebration takes longer. */
+const DROP_LONG_TIMERS = `(() => {
+  const start = setTimeout;
+  window.setTimeout = (run, ms, ...rest) => start(ms > 1000 ? () => {} : run, ms, ...rest);
+})()`;
+
 function watchStillness(page: Page, { network }: Phone) {
   const waiting = new Set<Request>();
   // The app never reads the body of /health, so that request does not finish.
@@ -72,22 +80,30 @@ const follow = (page: Page, path: string) =>
   }, `/${path}`);
 
 interface Options extends PhoneOptions {
+  camera: Camera;
   only?: RegExp;
 }
 
 /** Brings up each scene in turn, on one page for each phone of the catalogue. */
 export async function playScenes(
   browser: Browser,
-  { server, people, ids }: Town,
-  { only = /./, language = 'pt-BR', ...options }: Options,
+  { server, people, doors, ids }: Town,
+  { camera, only = /./, language = 'pt-BR', ...options }: Options,
   onScene: (scene: Shown) => Promise<void>,
 ) {
   const front = await startFrontServer(server.url);
   const faults: string[] = [];
 
+  async function take(page: Page, step: Step) {
+    if (typeof step === 'string' || step instanceof RegExp) return press(page, step, language);
+    await camera.pointAt(await qrSaying(await qrOf(doors[step.scan])));
+    await page.getByText(i18n.getFixedT(language)(step.until)).waitFor();
+    await camera.pointAway();
+  }
+
   async function playOn([phoneName, phone]: [string, Phone]) {
     const scenes = Object.entries(phone.scenes)
-      .map(([name, scene]) => ({ name: `${phoneName}: ${name}`, steps: [scene].flat() }))
+      .map(([name, scene]) => ({ name: `${phoneName}: ${name}`, scene }))
       .filter(({ name }) => only.test(name));
     if (scenes.length === 0) return;
 
@@ -99,6 +115,7 @@ export async function playScenes(
         language,
         as: people[phone.heldBy],
         path: 'welcome',
+        permissions: phone.permissions,
         async before(page) {
           page.setDefaultTimeout(PATIENCE_MS);
           settle = watchStillness(page, phone);
@@ -111,20 +128,19 @@ export async function playScenes(
     await welcome.waitFor();
     await settle();
     if (phone.network === 'lost') await page.route('**/api/**', (route) => route.abort());
+    if (phone.lingers) await page.evaluate(DROP_LONG_TIMERS);
 
-    for (const { name, steps } of scenes) {
-      const [link, ...presses] = steps as [string, ...string[]];
+    for (const { name, scene } of scenes) {
+      const [link, ...steps] = [scene].flat() as [string, ...Step[]];
       // Passing through Welcome drops the last scene's screens, with their state and scrolling.
       await follow(page, 'welcome');
       await welcome.waitFor();
       // The empty link means "wherever the app starts", so Discover is reached by its tab.
       await follow(page, link.replace(/:([a-z]\w+)/g, (_, id) => ids[id]) || 'check-in');
       if (link !== 'welcome') await welcome.waitFor({ state: 'detached' });
-      for (const label of link ? presses : ['common.tabs.Discover', ...presses]) {
+      for (const step of link ? steps : ['common.tabs.Discover', ...steps]) {
         await settle();
-        await press(page, label, language).catch(() =>
-          faults.push(`${name}: could not press ${label}`),
-        );
+        await take(page, step).catch(({ message }) => faults.push(`${name}: ${message}`));
       }
       await settle();
       await onScene({ name, page, settle });

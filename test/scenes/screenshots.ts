@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { seed } from '../../dev/seed';
+import { createCamera } from '../browser/support/camera';
 import exportApp from '../browser/support/exportApp';
 import config from '../playwright.config';
 import { startTestServer } from '../support/testServer';
@@ -34,13 +35,15 @@ exportApp();
 await rm(options.folder, { recursive: true, force: true });
 await mkdir(options.folder);
 
-const browser = await chromium.launch(config.use.launchOptions);
+const camera = await createCamera();
+const browser = await chromium.launch(camera.fitTo(config.use.launchOptions));
 const server = await startTestServer();
 try {
   await seed(server, EVENING);
-  await photograph(browser, await meetTown(server), options);
+  await photograph(browser, await meetTown(server), { ...options, camera });
   console.log(`The contact sheets are in ${options.folder}`);
 } finally {
   await browser.close();
+  await camera.remove();
   await server.stop();
 }

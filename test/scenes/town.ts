@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@partiu/contract';
+import { HOUR_MS, MINUTE_MS } from '@partiu/contract';
 import { logins } from '../../dev/seed/logins';
-import { aPerson, aVenue, PAULISTA } from '../support/factories';
+import { aPerson, aVenue, PAULISTA, visit } from '../support/factories';
 import type { TestServer } from '../support/testServer';
 
 /** A Friday evening, whenever the scenes are played. */
@@ -43,16 +43,32 @@ export async function meetTown(server: TestServer) {
     .select('menuItems.id')
     .where('venueId', '=', boteco)
     .executeTakeFirstOrThrow();
+  const doors = {
+    boteco: { id: boteco, owner },
+    longName: { id: longName.id, owner: longNameOwner },
+  };
+  const reveller = await aPerson(server, 'Caio Prado');
+  await visit(reveller, doors.longName);
+  await reveller.addFavourite({ id: longName.id });
+  await server.db
+    .updateTable('venues')
+    .set({ crowdUpdatedAt: new Date(Date.parse(EVENING) - 4 * HOUR_MS) })
+    .where('id', '=', longName.id)
+    .execute();
+  const [table] = (await guest.listReservations({ when: 'upcoming' })).items;
   const first = async (list) => (await list).items[0].id;
 
   return {
     server,
-    people: { guest, owner, host, newcomer, newOwner, longNameOwner },
+    people: { guest, owner, host, newcomer, newOwner, longNameOwner, reveller },
+    doors,
     ids: {
       boteco,
       longName: longName.id,
       samba: await first(guest.listMyEvents({ when: 'upcoming' })),
-      table: await first(guest.listReservations({ when: 'upcoming' })),
+      table: table.id,
+      tableVenue: table.venueId,
+      tableDate: table.date,
       code: await first(guest.listRedemptions()),
       review: (await owner.listReviews({ id: boteco })).items.find(({ reply }) => !reply).id,
       dish: dish.id,

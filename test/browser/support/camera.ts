@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
+import type { LaunchOptions, Page } from '@playwright/test';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { test as base, expect } from './fixtures';
@@ -36,44 +36,48 @@ export const qrOn = (manager: Page) =>
 /** A picture of anyone else's QR. */
 export const qrSaying = (text: string) => QRCode.toBuffer(text);
 
-interface Camera {
-  /** Holds a picture in front of the camera of every phone that was opened with `permissions: ['camera']`. */
-  pointAt(picture: Buffer): Promise<void>;
-  pointAway(): Promise<void>;
+/** A camera that plays a file. Chromium reads the file anew for each frame. */
+export async function createCamera() {
+  const folder = await mkdtemp(join(tmpdir(), 'partiu-camera-'));
+  const file = join(folder, 'view.y4m');
+  await writeFile(file, EMPTY_ROOM);
+  // Written in place, since a running camera has the file open.
+  const show = (video: Buffer) => writeFile(file, video, { flag: 'r+' });
+  return {
+    fitTo: (chromium: LaunchOptions) => ({
+      ...chromium,
+      args: [
+        ...(chromium.args ?? []),
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${file}`,
+      ],
+    }),
+    /** Holds a picture in front of every phone that was opened with `permissions: ['camera']`. */
+    pointAt: async (picture: Buffer) => show(await film(picture)),
+    pointAway: () => show(EMPTY_ROOM),
+    remove: () => rm(folder, { recursive: true }),
+  };
 }
 
-/** The usual `test`, in a Chromium whose camera plays a file. It reads the file anew for each frame. */
-export const test = base.extend<{ camera: Camera }, { cameraFile: string }>({
-  cameraFile: [
+export type Camera = Awaited<ReturnType<typeof createCamera>>;
+
+/** The usual `test`, in a Chromium that has such a camera. */
+export const test = base.extend<{ camera: Camera }, { workerCamera: Camera }>({
+  workerCamera: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
-      const folder = await mkdtemp(join(tmpdir(), 'partiu-camera-'));
-      const file = join(folder, 'view.y4m');
-      await writeFile(file, EMPTY_ROOM);
-      await use(file);
-      await rm(folder, { recursive: true });
+      const camera = await createCamera();
+      await use(camera);
+      await camera.remove();
     },
     { scope: 'worker' },
   ],
 
-  launchOptions: ({ launchOptions, cameraFile }, use) =>
-    use({
-      ...launchOptions,
-      args: [
-        ...(launchOptions.args ?? []),
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${cameraFile}`,
-      ],
-    }),
+  launchOptions: ({ launchOptions, workerCamera }, use) => use(workerCamera.fitTo(launchOptions)),
 
-  camera: async ({ cameraFile }, use) => {
-    // Written in place, since a running camera has the file open.
-    const show = (video: Buffer) => writeFile(cameraFile, video, { flag: 'r+' });
-    await use({
-      pointAt: async (picture) => show(await film(picture)),
-      pointAway: () => show(EMPTY_ROOM),
-    });
-    await show(EMPTY_ROOM);
+  camera: async ({ workerCamera }, use) => {
+    await use(workerCamera);
+    await workerCamera.pointAway();
   },
 });
 
