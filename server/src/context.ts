@@ -35,4 +35,7 @@ export interface StaffContext extends UserContext {
   role: VenueRole;
 }
 
-export const contextOf = ({ clock, ...rest }: Services): Context => ({ ...rest, now: clock() });
+export const contextOf = (
+  { db, clock, queue, settings }: Services,
+  user?: Caller,
+): PublicContext => ({ db, queue, settings, now: clock(), user });

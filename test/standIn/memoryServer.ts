@@ -1,4 +1,6 @@
+import { PassThrough } from 'node:stream';
 import { PGlite, types } from '@electric-sql/pglite';
+import { btree_gist } from '@electric-sql/pglite/contrib/btree_gist';
 import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm';
 import { createDb } from '@partiu/server/db/database';
 import { migrate } from '@partiu/server/db/migrate';
@@ -10,23 +12,27 @@ import { createStage } from '../../dev/server/stage';
 import { testSettings } from '../support/testServer';
 
 const options = {
-  extensions: { pg_trgm },
+  extensions: { btree_gist, pg_trgm },
   parsers: { [types.DATE]: String, [types.INT8]: Number, [types.NUMERIC]: Number },
 };
 
 /** PGlite as a pool with one connection, which callers take in turn. */
 function poolOver(pglite: PGlite) {
   let lastTurn = Promise.resolve();
-  async function query(text, values) {
-    const result = values?.length
-      ? await pglite.query(text, values)
-      : (await pglite.exec(text)).at(-1);
-    return { command: 'UPDATE', rowCount: result?.affectedRows ?? 0, rows: result?.rows ?? [] };
+  const connection = { stream: new PassThrough() };
+  async function query(statement, values) {
+    const { text = statement, rowMode } = statement;
+    const result = values.length
+      ? await pglite.query(text, values, { rowMode })
+      : (await pglite.exec(text, { rowMode })).at(-1);
+    return { command: 'UPDATE', rowCount: result.affectedRows ?? 0, ...result };
   }
   return {
     connect: () =>
       new Promise((lend) => {
-        lastTurn = lastTurn.then(() => new Promise((release) => lend({ query, release })));
+        lastTurn = lastTurn.then(
+          () => new Promise((release) => lend({ query, connection, release })),
+        );
       }),
     end: () => pglite.close(),
   };
@@ -34,7 +40,7 @@ function poolOver(pglite: PGlite) {
 
 async function migratedImage() {
   const pglite = await PGlite.create(options);
-  await migrate(createDb(poolOver(pglite)));
+  await migrate(poolOver(pglite));
   return pglite.dumpDataDir('none').finally(() => pglite.close());
 }
 

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openPool } from '@partiu/server/db/pool';
+import { forCopying, openPool } from '@partiu/server/db/pool';
 import { importPostcodes } from '@partiu/server/modules/postcodes/import/importPostcodes';
 import { describeSummary } from '@partiu/server/modules/postcodes/import/summary';
 import { beforeEach } from 'vitest';
@@ -52,7 +52,7 @@ export function useImporter(server: TestServer) {
     const folder = mkdtempSync(join(tmpdir(), 'partiu-postcodes-'));
     for (const [name, content] of Object.entries(files))
       if (content !== undefined) writeFileSync(join(folder, name), content);
-    const pool = openPool(server.databaseUrl);
+    const pool = openPool(server.databaseUrl, forCopying);
     const client = await pool.connect();
     try {
       return describeSummary(

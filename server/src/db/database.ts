@@ -1,5 +1,7 @@
-import { Kysely, type PostgresPool, type Selectable } from 'kysely';
-import { camelCaseResults, SnakeCaseDialect } from './names';
+import { Kysely, PostgresAdapter, PostgresIntrospector, type Selectable } from 'kysely';
+import type pg from 'pg';
+import { pipeliningDriver } from './driver';
+import { SnakeCaseCompiler } from './names';
 import type { AccountTables } from './tables/accounts';
 import type { DiscoverTables } from './tables/discover';
 import type { EventTables } from './tables/events';
@@ -23,8 +25,12 @@ export interface Tables
 export type Db = Kysely<Tables>;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
-export const createDb = (pool: PostgresPool): Db =>
+export const createDb = (pool: pg.Pool): Db =>
   new Kysely({
-    dialect: new SnakeCaseDialect({ pool }),
-    plugins: [camelCaseResults],
+    dialect: {
+      createDriver: () => pipeliningDriver(pool),
+      createQueryCompiler: () => new SnakeCaseCompiler(),
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (db) => new PostgresIntrospector(db),
+    },
   });

@@ -1,8 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { parse } from 'node:path';
-import { Migrator, sql, type Migration } from 'kysely';
+import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import type pg from 'pg';
 import { serverPath } from '../serverPath';
-import type { Db } from './database';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
@@ -16,7 +16,9 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */
-export async function migrate(db: Db, upTo?: string): Promise<void> {
+export async function migrate(pool: pg.Pool, upTo?: string): Promise<void> {
+  // Kysely's own driver, because the lock belongs to a connection and outlasts the transaction.
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const migrator = new Migrator({ db, provider: { getMigrations } });
   const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;

@@ -1,32 +1,17 @@
-import {
-  CamelCasePlugin,
-  PostgresDialect,
-  PostgresQueryCompiler,
-  type PluginTransformQueryArgs,
-  type PluginTransformResultArgs,
-} from 'kysely';
+import { CamelCasePlugin, PostgresQueryCompiler } from 'kysely';
 
 // Names are camelCase here and snake_case in PostgreSQL. Kysely's plugin would copy each query's
-// whole tree to rename them, so it maps only results, and the compiler renames as it writes.
-
-class CamelCaseResults extends CamelCasePlugin {
-  override transformQuery = ({ node }: PluginTransformQueryArgs) => node;
+// whole tree and each row to rename them, so it only lends its spelling.
+class Spelling extends CamelCasePlugin {
   nameInSql = (name: string) => this.snakeCase(name);
-
-  /** Takes the rows out of pg's array, which would keep them until the next full garbage collection. */
-  override transformResult({ queryId, result }: PluginTransformResultArgs) {
-    return super.transformResult({ queryId, result: { ...result, rows: result.rows.splice(0) } });
-  }
+  nameInCode = (name: string) => this.camelCase(name);
 }
 
-export const camelCaseResults = new CamelCaseResults({ maintainNestedObjectKeys: true });
+const spelling = new Spelling();
+export const { nameInCode } = spelling;
 
-class SnakeCaseCompiler extends PostgresQueryCompiler {
+export class SnakeCaseCompiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier(name: string) {
-    return super.sanitizeIdentifier(camelCaseResults.nameInSql(name));
+    return super.sanitizeIdentifier(spelling.nameInSql(name));
   }
-}
-
-export class SnakeCaseDialect extends PostgresDialect {
-  override createQueryCompiler = () => new SnakeCaseCompiler();
 }

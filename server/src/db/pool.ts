@@ -1,6 +1,5 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { prepareStatements } from './prepareStatements';
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 const UUID_ARRAY = 2951;
@@ -19,9 +18,10 @@ export const impatient: pg.PoolConfig = {
   statement_timeout: 10_000,
   query_timeout: 12_000,
   idle_in_transaction_session_timeout: 12_000,
-  // Only in this mode does pg close a connection whose query timed out. Otherwise it returns to the pool.
-  pipeline: true,
 };
+
+/** For a pool that runs COPY, which needs its connection to itself. */
+export const forCopying: pg.PoolConfig = { pipeline: false };
 
 export function openPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   // Like psql, and unlike pg, fall back on the system's user even when $USER is unset.
@@ -32,11 +32,14 @@ export function openPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.P
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
+    // Only in this mode does pg send statements ahead, and close a connection whose query timed out.
+    pipeline: true,
     types,
     ...options,
   });
   // A lost connection fails its query and leaves the pool. Unheard, the event would end the process.
   const alreadyReported = () => {};
-  pool.on('error', alreadyReported).on('connect', (client) => client.on('error', alreadyReported));
-  return pool.on('connect', prepareStatements);
+  return pool
+    .on('error', alreadyReported)
+    .on('connect', (client) => client.on('error', alreadyReported));
 }

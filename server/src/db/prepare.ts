@@ -1,6 +1,5 @@
 import type { Logger } from 'pino';
 import { migrateQueue } from '../jobs/worker';
-import { createDb } from './database';
 import { migrate } from './migrate';
 import { openPool } from './pool';
 
@@ -13,7 +12,7 @@ export async function prepareDatabase(databaseUrl: string, log: Logger): Promise
         `The database at DATABASE_URL cannot be used: ${error.message || error.code}.`,
       );
     });
-    await migrate(createDb(pool));
+    await migrate(pool);
     await migrateQueue(pool, log);
   } finally {
     await pool.end();

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { sql, type CompiledQuery } from 'kysely';
 import type { Db } from './database';
+import type { DeferrableQuery } from './driver';
 
 const DEADLOCK = '40P01';
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -22,6 +23,15 @@ export async function transact<T>(db: Db, work: (db: Db) => Promise<T>): Promise
       await setTimeout(Math.random() * 20 * attempt);
     }
   }
+}
+
+/**
+ * Saves a round trip for a write whose result nobody reads: it travels with the transaction's next
+ * statement, or its commit, which fails if this one does.
+ */
+export async function sendWithNext(db: Db, statement: CompiledQuery): Promise<void> {
+  const deferred: DeferrableQuery = { ...statement, deferred: true };
+  await db.executeQuery(deferred);
 }
 
 /** Holds a lock, until the transaction ends, on something that has no row of its own. */

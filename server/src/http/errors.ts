@@ -5,10 +5,10 @@ import { NoResultError } from 'kysely';
 import { Refusal } from '../refusal';
 
 // PostgreSQL's classes for lost connections, conflicts, exhausted resources, lock waits, timeouts,
-// shutdowns and statements prepared before a migration; then the socket's own errors.
+// shutdowns and prepared statements that are void or lost; then the socket's own errors.
 // pg reports some of these by message alone.
 const PASSING_CODE =
-  /^(08|40|53|55P03|57|25P03|0A000|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)/;
+  /^(08|40|53|55P03|57|25P03|0A000|26000|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)/;
 const PASSING_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
 

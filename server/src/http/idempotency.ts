@@ -1,11 +1,39 @@
 import { DAY_MS, type Endpoint } from '@partiu/contract';
-import { z } from 'zod';
 import type { UserContext } from '../context';
+import { compileOnce } from '../db/compileOnce';
+import { sendWithNext } from '../db/transaction';
 import { Refusal, refuse } from '../refusal';
 import { derive, seal, unseal } from '../secrets';
+import { checkAnswer } from './serialise';
 
 export const IDEMPOTENCY_MS = DAY_MS;
 const MAX_KEY_LENGTH = 200;
+
+const recall = compileOnce((db, userId: string, keyHash: string, since: Date) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select(['requestHash', 'sealedAnswer'])
+    .where('userId', '=', userId)
+    .where('keyHash', '=', keyHash)
+    .where('createdAt', '>', since),
+);
+
+const remember = compileOnce(
+  (
+    db,
+    userId: string,
+    keyHash: string,
+    requestHash: string,
+    sealedAnswer: string,
+    createdAt: Date,
+  ) => {
+    const memory = { requestHash, sealedAnswer, createdAt };
+    return db
+      .insertInto('idempotencyKeys')
+      .values({ userId, keyHash, ...memory })
+      .onConflict((conflict) => conflict.columns(['userId', 'keyHash']).doUpdateSet(memory));
+  },
+);
 
 /**
  * Gives a repeated write its first answer. It runs inside the write's transaction, with the account
@@ -27,31 +55,19 @@ export async function once(
     'base64',
   );
   const sealKey = derive(settings, 'idempotent answer', scope);
-  const output = endpoint.output ?? z.unknown();
+  const { output } = endpoint;
 
-  const first = await db
-    .selectFrom('idempotencyKeys')
-    .select(['requestHash', 'sealedAnswer'])
-    .where('userId', '=', user.id)
-    .where('keyHash', '=', keyHash)
-    .where('createdAt', '>', new Date(now.getTime() - IDEMPOTENCY_MS))
-    .executeTakeFirst();
+  const since = new Date(now.getTime() - IDEMPOTENCY_MS);
+  const [first] = (await db.executeQuery(recall(db, user.id, keyHash, since))).rows;
   if (first) {
     if (first.requestHash !== requestHash) refuse('IDEMPOTENCY_KEY_REUSED');
-    return output.decode(JSON.parse(unseal(sealKey, first.sealedAnswer)).answer);
+    return output?.decode(JSON.parse(unseal(sealKey, first.sealedAnswer)).answer);
   }
 
   const result = await write();
   if (result instanceof Refusal) return result;
-  const memory = {
-    requestHash,
-    sealedAnswer: seal(sealKey, JSON.stringify({ answer: output.encode(result) })),
-    createdAt: now,
-  };
-  await db
-    .insertInto('idempotencyKeys')
-    .values({ userId: user.id, keyHash, ...memory })
-    .onConflict((conflict) => conflict.columns(['userId', 'keyHash']).doUpdateSet(memory))
-    .execute();
+  // A crowd may be queueing for a row that `write` has locked, so what follows is kept short.
+  const sealed = seal(sealKey, JSON.stringify({ answer: output && checkAnswer(output, result) }));
+  await sendWithNext(db, remember(db, user.id, keyHash, requestHash, sealed, now));
   return result;
 }

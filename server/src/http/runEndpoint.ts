@@ -32,7 +32,7 @@ export function runEndpoint(
   }
 
   // An upload spends its time on the picture, and should not hold a connection meanwhile.
-  if (endpoint.method === 'GET' || endpoint.upload) return handle({ ...contextOf(services), user });
+  if (endpoint.method === 'GET' || endpoint.upload) return handle(contextOf(services, user));
 
   return transact(services.db, async (db) => {
     if (!user) return handle({ ...contextOf(services), db });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { sendWithNext } from '../db/transaction';
 
 export interface JobQueue {
   /** `db` is the caller's transaction, so the jobs exist exactly if it commits. */
@@ -8,9 +9,10 @@ export interface JobQueue {
 
 export const postgresQueue: JobQueue = {
   async add(db, { task, payloads, urgent }) {
-    await sql`
+    const addJobs = sql`
       select from json_array_elements(${JSON.stringify(payloads)}) as payload,
         graphile_worker.add_job(${task}, payload, priority => ${urgent ? -1 : 0})
-    `.execute(db);
+    `;
+    await sendWithNext(db, addJobs.compile(db));
   },
 };

@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import { SingleBar } from 'cli-progress';
 import { Command } from 'commander';
+import { forCopying } from '../db/pool';
 import { importPostcodes } from '../modules/postcodes/import/importPostcodes';
 import { describeSummary } from '../modules/postcodes/import/summary';
 import { withDatabase } from './withDatabase';
@@ -38,7 +39,7 @@ const importFiles = (paths: string[]) =>
       bar.stop();
       client.release();
     }
-  });
+  }, forCopying);
 
 export const postcodesCommand = new Command('postcodes').description('CEP data for address lookup');
 

@@ -48,7 +48,7 @@ const MUST_MEET = [
 
 const server = useServer();
 const second = useSecondProcess(server);
-beforeAll(() => keepJournal(server.db).then(() => {}));
+beforeAll(() => keepJournal(server.db));
 
 const brokenAmong = (rules: Record<string, (subject) => unknown[]>, subject) =>
   Object.entries(rules)

@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'node:path';
-import { createDb } from '@partiu/server/db/database';
 import { migrate } from '@partiu/server/db/migrate';
 import { openPool } from '@partiu/server/db/pool';
 import { findDifferences } from '@partiu/server/ops/audit';
@@ -50,7 +49,7 @@ test.each(migrations)('a database filled at %s opens whole at the latest', async
 
   const applied = migrations.filter((name) => name <= last);
   for (const name of applied) {
-    await migrate(createDb(pool), name);
+    await migrate(pool, name);
     await pool.query(readFileSync(new URL(`${name}.sql`, FIXTURES), 'utf8'));
   }
   const { rows: tables } = await pool.query(TABLES);

@@ -1,5 +1,10 @@
+import { compileOnce } from '../../db/compileOnce';
 import type { Db } from '../../db/database';
 import { refuse } from '../../refusal';
+
+const lockRow = compileOnce((db, userId: string) =>
+  db.selectFrom('users').select('suspendedAt').where('id', '=', userId).forNoKeyUpdate(),
+);
 
 /**
  * The first lock of every signed-in write. It settles all races of an account with itself: double
@@ -10,12 +15,7 @@ export async function lockAccount(
   userId: string,
   { evenIfSuspended = false } = {},
 ): Promise<void> {
-  const account = await db
-    .selectFrom('users')
-    .select('suspendedAt')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  const [account] = (await db.executeQuery(lockRow(db, userId))).rows;
   if (!account) refuse('UNAUTHENTICATED');
   if (account.suspendedAt && !evenIfSuspended) refuse('ACCOUNT_SUSPENDED');
 }

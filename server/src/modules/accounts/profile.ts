@@ -2,6 +2,7 @@ import type { Endpoints } from '@partiu/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context, UserContext } from '../../context';
+import { sendWithNext } from '../../db/transaction';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 
@@ -77,5 +78,8 @@ export async function rememberContact(
   { fullName, phone }: { fullName?: string | null; phone?: string | null },
 ): Promise<void> {
   if (fullName === undefined && phone === undefined) return;
-  await db.updateTable('users').set({ fullName, phone }).where('id', '=', user.id).execute();
+  await sendWithNext(
+    db,
+    db.updateTable('users').set({ fullName, phone }).where('id', '=', user.id).compile(),
+  );
 }

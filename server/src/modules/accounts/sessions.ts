@@ -2,18 +2,22 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Language } from '@partiu/contract';
 import { sql } from 'kysely';
 import type { Context, UserContext } from '../../context';
+import { compileOnce } from '../../db/compileOnce';
 import type { Db } from '../../db/database';
 import { readProfile } from './profile';
 
 const hashToken = (token: string) => hash('sha256', token, 'base64');
 
-export const findSession = (db: Db, token: string) =>
+const sessionWithHash = compileOnce((db, tokenHash: string) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'users.suspendedAt', 'sessions.tokenHash'])
-    .where('tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash),
+);
+
+export const findSession = async (db: Db, token: string) =>
+  (await db.executeQuery(sessionWithHash(db, hashToken(token)))).rows[0];
 
 interface Person {
   email: string;

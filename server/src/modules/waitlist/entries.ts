@@ -2,6 +2,7 @@ import { BOOKING_NOTICE_MS, type Endpoints } from '@partiu/contract';
 import { sql } from 'kysely';
 import type { UserContext } from '../../context';
 import { pageOfList } from '../../db/paging';
+import { sendWithNext } from '../../db/transaction';
 import type { Handler, Sweep } from '../../module';
 
 const lastCall = (now: Date) => new Date(now.getTime() + BOOKING_NOTICE_MS);
@@ -43,10 +44,10 @@ export async function stopWaitingForTable(
   { db, user }: UserContext,
   { venueId, date }: { venueId: string; date: string },
 ): Promise<void> {
-  await db
+  const waits = db
     .deleteFrom('waitlistEntries')
-    .where((eb) => eb.and({ userId: user.id, venueId, date }))
-    .execute();
+    .where((eb) => eb.and({ userId: user.id, venueId, date }));
+  await sendWithNext(db, waits.compile());
 }
 
 export const forgetLapsedWaits: Sweep = async ({ db, now }) => {

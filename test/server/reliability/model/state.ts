@@ -4,16 +4,21 @@ import { sql } from 'kysely';
 // The model reads raw rows and states each rule afresh, so that it shares no mistake with the server.
 
 /** A reservation can move twice between two looks at it, so the test's database notes every move. */
-export const keepJournal = (db) =>
-  sql`
-    create table journal (id uuid default new_id(), reservation_id uuid, move text);
+export async function keepJournal(db) {
+  await sql`create table journal (id uuid default new_id(), reservation_id uuid, move text)`.execute(
+    db,
+  );
+  await sql`
     create function note_move() returns trigger language plpgsql as $$ begin
       insert into journal (reservation_id, move)
       values (new.id, concat_ws(' ', coalesce(old.status, 'new'), '>', new.status, 'by ' || new.cancelled_by));
       return null;
-    end $$;
+    end $$
+  `.execute(db);
+  await sql`
     create trigger note_move after insert or update of status on reservations for each row execute function note_move()
   `.execute(db);
+}
 
 const TABLES = `users venues reservations journal slotLoads waitlistEntries events rsvps checkIns
   challenges ledgerEntries rewards redemptions reviews notifications`.split(/\s+/);

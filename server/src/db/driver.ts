@@ -1,0 +1,85 @@
+import {
+  AbortedTransactionError,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  type QueryResult,
+} from 'kysely';
+import type pg from 'pg';
+import { sendTogether, type Statement } from './sendTogether';
+import { shareTrips } from './sharedTrips';
+
+export type DeferrableQuery = CompiledQuery & { deferred?: true };
+
+const command = (sql: string): Statement => ({ sql, parameters: [] });
+
+/** Takes a connection when it first needs an answer. Until then, statements wait to travel together. */
+class Transaction {
+  readonly waiting = [command('begin')];
+  #client?: pg.PoolClient;
+  #isOpen = false;
+
+  constructor(private readonly pool: pg.Pool) {}
+
+  async run(statement: Statement) {
+    this.#client ??= await this.pool.connect();
+    this.#isOpen = true;
+    const statements = [...this.waiting.splice(0), statement];
+    return (await Promise.all(sendTogether(this.#client, statements))).at(-1)!;
+  }
+
+  async commit() {
+    const outcome = await this.run(command('commit'));
+    this.#isOpen = false;
+    // How PostgreSQL answers when an earlier statement failed and its error was swallowed.
+    if (outcome.command === 'ROLLBACK') throw new AbortedTransactionError();
+  }
+
+  async rollBack() {
+    this.waiting.length = 0;
+    if (this.#isOpen) await this.run(command('rollback'));
+    this.#isOpen = false;
+  }
+
+  /** A connection whose transaction could not be ended is closed rather than lent again. */
+  release() {
+    this.#client?.release(this.#isOpen);
+  }
+}
+
+interface Session extends DatabaseConnection {
+  transaction?: Transaction;
+}
+
+/**
+ * Kysely's own driver waits for each statement before it sends the next; this one uses pg's pipeline
+ * mode. Only a transaction has a connection to itself, and `db.connection()` does not.
+ */
+export function pipeliningDriver(pool: pg.Pool): Driver {
+  const runAlone = shareTrips(pool);
+
+  async function executeQuery<Row>(this: Session, query: DeferrableQuery) {
+    const { transaction } = this;
+    if (transaction && query.deferred) {
+      transaction.waiting.push(query);
+      return { rows: [] };
+    }
+    return (await (transaction ? transaction.run(query) : runAlone(query))) as QueryResult<Row>;
+  }
+  function streamQuery(): never {
+    throw new Error('A pipelined connection cannot hold a cursor.');
+  }
+
+  return {
+    async init() {},
+    acquireConnection: async () => ({ executeQuery, streamQuery }),
+    async beginTransaction(session: Session, { isolationLevel, accessMode }) {
+      if (isolationLevel || accessMode) throw new Error('Use "set transaction" instead.');
+      session.transaction = new Transaction(pool);
+    },
+    commitTransaction: async ({ transaction }: Session) => transaction?.commit(),
+    rollbackTransaction: async ({ transaction }: Session) => transaction?.rollBack(),
+    releaseConnection: async ({ transaction }: Session) => transaction?.release(),
+    destroy: () => pool.end(),
+  };
+}
