@@ -63,6 +63,18 @@ test('every page together equals a haversine scan', async () => {
   expect(compared).toBeGreaterThan(500);
 }, 60_000);
 
+test('the nearest venue comes first even where the map puts many others before it', async () => {
+  // In Chuí, 40 km to the south is drawn 160 m longer than 40 km to the north.
+  const chui = { lat: -33.69, lng: -53.46 };
+  const northwards = Array.from({ length: 10 }, (_, n) => 0.3601 + n / 10_000);
+  const venues = await manyVenues(
+    server,
+    [-0.36, ...northwards].map((degrees) => ({ ...chui, lat: chui.lat + degrees })),
+  );
+  const found = await searchAll(server, { ...chui, radius: 50, limit: 2 });
+  expect(found.map(({ id }) => id)).toEqual(venues.map(({ id }) => id));
+});
+
 test('takes numbers too small to square', async () => {
   const [{ id }] = await manyVenues(server, [{ lat: 1e-200, lng: 5e-324 }]);
   expect(await searchAll(server, { lat: 0, lng: 1e-300 })).toMatchObject([{ id, distanceKm: 0 }]);

@@ -63,7 +63,16 @@ const days = [0, 1, 2, 3].map((ahead) => shiftDate(FRIDAY, ahead));
 const day = fc.constantFrom(...days);
 const sample = (arbitrary, seed, numRuns) => fc.sample(fc.noBias(arbitrary), { seed, numRuns });
 
-async function oddVenues() {
+// Where all keep one clock the index narrows the search, and elsewhere it cannot.
+const towns = [
+  { name: 'one zone', zones: ['America/Sao_Paulo'] },
+  {
+    name: 'several zones',
+    zones: [...Array(4).fill('America/Sao_Paulo'), 'America/Rio_Branco', 'America/Noronha'],
+  },
+];
+
+async function oddVenues(zones) {
   const spans = fc.array(fc.record({ opens: clock, closes: clock }), { maxLength: 2 });
   const venue = fc.record({
     hours: fc.option(fc.record(Object.fromEntries(weekdays.map((weekday) => [weekday, spans]))), {
@@ -71,11 +80,7 @@ async function oddVenues() {
     }),
     slots: fc.uniqueArray(clock, { maxLength: 30, size: 'max' }),
     closedDates: fc.array(day, { maxLength: 1 }),
-    timeZone: fc.constantFrom(
-      ...Array(4).fill('America/Sao_Paulo'),
-      'America/Rio_Branco',
-      'America/Noronha',
-    ),
+    timeZone: fc.constantFrom(...zones),
     slotCapacity: fc.integer({ min: 1, max: 3 }),
     maxParty: fc.integer({ min: 2, max: 8 }),
   });
@@ -95,57 +100,78 @@ async function oddVenues() {
   return venues;
 }
 
-test("a card's slots always agree with the reservation form's", async () => {
-  const venues = await oddVenues();
-  const formSlots = (id, date) =>
-    server.nobody.listSlots({ id, date }).then(
-      ({ items }) => items.filter(({ available }) => available).map(({ slot }) => slot),
-      (error) => (error.code === 'DATE_OUT_OF_RANGE' ? [] : Promise.reject(error)),
+test.each(towns)(
+  "a card's slots always agree with the reservation form's, in $name",
+  async ({ zones }) => {
+    const venues = await oddVenues(zones);
+    const formSlots = (id, date) =>
+      server.nobody.listSlots({ id, date }).then(
+        ({ items }) => items.filter(({ available }) => available).map(({ slot }) => slot),
+        (error) => (error.code === 'DATE_OUT_OF_RANGE' ? [] : Promise.reject(error)),
+      );
+    const daysAhead = fc.noBias(fc.constantFrom(-1, 0, 0, 0, 1, 59, 60, 61));
+    let offered = 0;
+
+    await fc.assert(
+      fc.asyncProperty(
+        day,
+        clock,
+        daysAhead,
+        clock,
+        fc.integer({ min: 1, max: 6 }),
+        async (today, now, ahead, time, partySize) => {
+          server.clock.set(at(today, now));
+          const date = shiftDate(today, ahead);
+          const cards = await searchAll(server, { date, time, partySize, limit: 3 });
+          const gap = (slot) => Math.abs(minutesIntoServiceDay(slot) - minutesIntoServiceDay(time));
+          await Promise.all(
+            venues.map(async ({ id, maxParty }) => {
+              const free =
+                partySize > maxParty
+                  ? []
+                  : (await formSlots(id, date)).filter((slot) => gap(slot) <= 60);
+              const nearest = free.toSorted((a, b) => gap(a) - gap(b)).slice(0, 3);
+              const expected =
+                free.length > 0 ? free.filter((slot) => nearest.includes(slot)) : undefined;
+              expect(cards.find((card) => card.id === id)?.freeSlots).toEqual(expected);
+            }),
+          );
+          offered += cards.length;
+        },
+      ),
+      { seed: 6, numRuns: 80 },
     );
-  const daysAhead = fc.noBias(fc.constantFrom(-1, 0, 0, 0, 1, 59, 60, 61));
-  let offered = 0;
+    expect(offered).toBeGreaterThan(100);
+  },
+  60_000,
+);
 
-  await fc.assert(
-    fc.asyncProperty(
-      day,
-      clock,
-      daysAhead,
-      clock,
-      fc.integer({ min: 1, max: 6 }),
-      async (today, now, ahead, time, partySize) => {
-        server.clock.set(at(today, now));
-        const date = shiftDate(today, ahead);
-        const cards = await searchAll(server, { date, time, partySize, limit: 3 });
-        const gap = (slot) => Math.abs(minutesIntoServiceDay(slot) - minutesIntoServiceDay(time));
-        await Promise.all(
-          venues.map(async ({ id, maxParty }) => {
-            const free =
-              partySize > maxParty
-                ? []
-                : (await formSlots(id, date)).filter((slot) => gap(slot) <= 60);
-            const nearest = free.toSorted((a, b) => gap(a) - gap(b)).slice(0, 3);
-            const expected =
-              free.length > 0 ? free.filter((slot) => nearest.includes(slot)) : undefined;
-            expect(cards.find((card) => card.id === id)?.freeSlots).toEqual(expected);
-          }),
+test.each(towns)(
+  "open now always agrees with the venue's own page, in $name",
+  async ({ zones }) => {
+    const venues = await oddVenues(zones);
+    await fc.assert(
+      fc.asyncProperty(day, clock, async (date, time) => {
+        server.clock.set(at(date, time));
+        const pages = await Promise.all(venues.map(({ id }) => server.nobody.getVenue({ id })));
+        const open = pages.filter(({ openNow }) => openNow).map(({ id }) => id);
+        expect((await searchAll(server, { openNow: true })).map(({ id }) => id)).toEqual(
+          open.sort(),
         );
-        offered += cards.length;
-      },
-    ),
-    { seed: 6, numRuns: 80 },
-  );
-  expect(offered).toBeGreaterThan(100);
-}, 60_000);
+      }),
+      { seed: 7, numRuns: 50 },
+    );
+  },
+  60_000,
+);
 
-test("open now always agrees with the venue's own page", async () => {
-  const venues = await oddVenues();
-  await fc.assert(
-    fc.asyncProperty(day, clock, async (date, time) => {
-      server.clock.set(at(date, time));
-      const pages = await Promise.all(venues.map(({ id }) => server.nobody.getVenue({ id })));
-      const open = pages.filter(({ openNow }) => openNow).map(({ id }) => id);
-      expect((await searchAll(server, { openNow: true })).map(({ id }) => id)).toEqual(open.sort());
-    }),
-    { seed: 7, numRuns: 50 },
-  );
-}, 60_000);
+test.each([
+  ['17:59', 0],
+  ['18:00', 1],
+  ['22:00', 1],
+  ['22:01', 0],
+])('at %s, the ends of a day from 18:00 until 22:01 leave %i open', async (time, open) => {
+  await manyVenues(server, [{ hours: { fri: [{ opens: '18:00', closes: '22:01' }] } }]);
+  server.clock.set(at(FRIDAY, time));
+  expect(await searchAll(server, { openNow: true })).toHaveLength(open);
+});

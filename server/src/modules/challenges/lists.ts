@@ -5,7 +5,7 @@ import type { UserContext } from '../../context';
 import { pageOfList, readCursor, toPage } from '../../db/paging';
 import type { Handler } from '../../module';
 import { visitedVenueIds } from '../checkIns/visitedVenues';
-import { nearest } from '../discover/nearest';
+import { nearestIds } from '../discover/nearest';
 import { listingHas } from '../points/listingHas';
 import { originOf } from '../points/origin';
 import { visibleVenue } from '../venues/access';
@@ -21,16 +21,12 @@ const rankKey = z.tuple([z.int32(), field.id]);
 async function nearbyVenueIds(ctx: UserContext, position: Partial<Position>) {
   const origin = await originOf(ctx, position);
   if (!origin) return [];
-  const venues = await nearest(
-    ctx.db,
-    {
-      ...origin,
-      radius: NEARBY_KM,
-      conditions: [listingHas('challenges', isOpen(ctx))],
-      count: NEARBY_VENUES,
-    },
-    ['name'],
-  );
+  const venues = await nearestIds(ctx.db, {
+    ...origin,
+    radius: NEARBY_KM,
+    conditions: [listingHas('challenges', isOpen(ctx))],
+    count: NEARBY_VENUES,
+  });
   return venues.map(({ id }) => id);
 }
 

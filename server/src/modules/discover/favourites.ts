@@ -2,14 +2,14 @@ import type { Endpoints } from '@partiu/contract';
 import { mapPage, pageByTime } from '../../db/paging';
 import type { Handler } from '../../module';
 import { isVisible, visibleVenue } from '../venues/access';
-import { summaryColumns, withCover } from './summary';
+import { cardColumn, presentCard } from './card';
 
 /** A venue that is taken down stays a favourite, and shows again if it comes back. */
 export const listFavourites: Handler<Endpoints['listFavourites']> = async (ctx, paging) => {
   const favourites = ctx.db
     .selectFrom('favourites')
     .innerJoin('venues', 'venues.id', 'favourites.venueId')
-    .select(['id', ...summaryColumns])
+    .select(cardColumn)
     .where('favourites.userId', '=', ctx.user.id)
     .where(isVisible(ctx));
   const page = await pageByTime(
@@ -17,7 +17,7 @@ export const listFavourites: Handler<Endpoints['listFavourites']> = async (ctx, 
     ['favourites.createdAt', 'favourites.venueId', 'desc'],
     paging,
   );
-  return mapPage(page, (venue) => withCover(ctx, venue));
+  return mapPage(page, ({ card }) => presentCard(ctx, card));
 };
 
 export const addFavourite: Handler<Endpoints['addFavourite']> = async (ctx, { id }) => {

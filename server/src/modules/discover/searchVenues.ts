@@ -3,6 +3,7 @@ import {
   distanceKm,
   foldText,
   MINUTE_MS,
+  type Crowd,
   type Endpoints,
   type ParsedArgs,
 } from '@partiu/contract';
@@ -12,33 +13,36 @@ import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 import { toLocal } from '../../venueTime';
-import { planColumns } from '../reservations/slots';
-import { keyOf, nearest, nearestKey, opaque, type Search } from './nearest';
-import { summaryColumns, withCover } from './summary';
-import { grant, narrowTo, type Table, type Wish } from './wish';
+import { presentCard } from './card';
+import { combine, opaque, type Filter } from './filter';
+import { keyOf, nearestCards, nearestIds, nearestKey, type Search } from './nearest';
+import { grant, narrowTo, type Granted, type Table, type Wish } from './wish';
 import { zoneAround } from './zoneAround';
 
 type Input = ParsedArgs<Endpoints['searchVenues']>;
 
 const LARGEST_BATCH = 2000;
 
-function filtersOf({ q = '', category, crowd }: Input, now: Date) {
-  const text = foldText(q);
-  // With no three letters in a row there is no trigram, and LIKE could read the whole name index.
-  const hasTrigram = /[a-z\d]{3}/.test(text);
-  const inName = hasTrigram
-    ? sql`search_name like ${opaque(`%${text.replace(/[\\%_]/g, '\\$&')}%`)}`
-    : sql`strpos(search_name, ${text}) > 0`;
-  const freshSince = new Date(now.getTime() - CROWD_FRESH_MINUTES * MINUTE_MS);
-  return {
-    indexed: hasTrigram || !!category || !!crowd,
-    conditions: [
-      ...(text ? [inName] : []),
-      ...(category ? [sql`category = ${opaque(category)}`] : []),
-      ...(crowd ? [sql`crowd = ${crowd} and crowd_updated_at >= ${freshSince}`] : []),
-    ],
-  };
+function nameHolds(text: string): Filter {
+  if (!text) return {};
+  // With no three letters in a row there is no trigram for the index to go by.
+  return /[a-z\d]{3}/.test(text)
+    ? { indexed: [sql`search_name like ${opaque(`%${text.replace(/[\\%_]/g, '\\$&')}%`)}`] }
+    : { conditions: [sql`strpos(search_name, ${text}) > 0`] };
 }
+
+function crowdIs(crowd: Crowd, now: Date): Filter {
+  const freshSince = new Date(now.getTime() - CROWD_FRESH_MINUTES * MINUTE_MS);
+  const isFresh = sql`crowd_updated_at >= ${opaque(freshSince, 'timestamptz')}`;
+  return { indexed: [isFresh, sql`crowd = ${opaque(crowd)}`] };
+}
+
+const filterOf = ({ q, category, crowd }: Input, now: Date) =>
+  combine([
+    q ? nameHolds(foldText(q)) : {},
+    category ? { indexed: [sql`category = ${opaque(category)}`] } : {},
+    crowd ? crowdIs(crowd, now) : {},
+  ]);
 
 function tableOf({ date, time, partySize }: Input): Table | undefined {
   if (date && time && partySize) return { date, time, partySize };
@@ -48,17 +52,11 @@ function tableOf({ date, time, partySize }: Input): Table | undefined {
 
 /** Takes ever larger batches of candidates until enough of them match, or none is left. */
 async function nearestGranted(ctx: Context, wish: Wish, search: Search) {
-  const conditions = [
-    ...search.conditions,
-    ...narrowTo(wish, ctx.now, await zoneAround(ctx.db, search)),
-  ];
+  const filter = combine([search, narrowTo(wish, ctx.now, await zoneAround(ctx.db, search))]);
   const granted = [];
   let { after } = search;
   for (let count = Math.ceil(search.count * 1.25); ; count = Math.min(count * 4, LARGEST_BATCH)) {
-    const batch = await nearest(ctx.db, { ...search, conditions, after, count }, [
-      ...summaryColumns,
-      ...planColumns,
-    ]);
+    const batch = await nearestIds(ctx.db, { ...search, ...filter, after, count });
     granted.push(...(await grant(ctx, wish, batch)));
     const last = batch[count - 1];
     if (!last || granted.length >= search.count) return granted;
@@ -73,21 +71,20 @@ export const searchVenues: Handler<Endpoints['searchVenues']> = async (ctx, inpu
     lat,
     lng,
     radius,
-    ...filtersOf(input, ctx.now),
+    ...filterOf(input, ctx.now),
     after: readCursor(input.cursor, nearestKey),
     count: limit + 1,
   };
-  const venues =
+  const found: Granted[] =
     wish.openNow || wish.table
       ? await nearestGranted(ctx, wish, search)
-      : await nearest(ctx.db, search, [...summaryColumns, 'timeZone']);
+      : await nearestCards(ctx.db, search);
 
-  return {
-    ...mapPage(toPage(venues, limit, keyOf), (venue) =>
-      Object.assign(withCover(ctx, venue), {
-        distanceKm: Math.round(distanceKm(search, venue) * 1000) / 1000,
-      }),
-    ),
-    localNow: toLocal(ctx.now, venues[0]?.timeZone ?? (await zoneAround(ctx.db, search))),
-  };
+  const { items, nextCursor } = mapPage(toPage(found, limit, keyOf), ({ card, freeSlots }) => {
+    const venue = presentCard(ctx, card);
+    const km = Math.round(distanceKm(search, venue) * 1000) / 1000;
+    return Object.assign(venue, { distanceKm: km, freeSlots });
+  });
+  const zone = items[0]?.timeZone ?? (await zoneAround(ctx.db, search)).zone;
+  return { items, nextCursor, localNow: toLocal(ctx.now, zone) };
 };

@@ -2,6 +2,7 @@ import { DAY_TURNS_AT, minutesIntoServiceDay, weekdayOf, weekdays } from '@parti
 import { sql } from 'kysely';
 
 const DAY_MINUTES = 24 * 60;
+const DAY_CELLS = 96;
 const FIRST_MINUTE = minutesIntoServiceDay(DAY_TURNS_AT);
 const LAST_MINUTE = FIRST_MINUTE + DAY_MINUTES - 1;
 
@@ -14,13 +15,19 @@ function cellOf(date: string, minute: number) {
   return Math.floor(halfHours) + Math.ceil(halfHours);
 }
 
-export const mayBeOpen = (date: string, time: string) =>
-  sql`get_bit(open_cells, ${cellOf(date, minutesIntoServiceDay(time))}) = 1`;
+/** The index knows only the span of a venue's day. The cells are read as one integer, which holds 7 hours. */
+const anyCell = (kind: 'open' | 'table', first: number, last: number) => sql`
+  ${sql.ref(`${kind}Span`)} && (select int4range(${first % DAY_CELLS}, ${last % DAY_CELLS}, '[]'))
+  and substring(${sql.ref(`${kind}Cells`)} from ${first + 1}::int for ${last - first + 1}::int)::int <> 0`;
 
-/** Takes minutes into the service day. The cells are read as one integer, which holds 7 hours. */
+export function mayBeOpen(date: string, time: string) {
+  const cell = cellOf(date, minutesIntoServiceDay(time));
+  return anyCell('open', cell, cell);
+}
+
+/** Takes minutes into the service day. */
 export function mayHaveSlot(date: string, from: number, to: number) {
   if (from > to) return sql`false`;
   const first = cellOf(date, Math.max(from, FIRST_MINUTE));
-  const last = cellOf(date, Math.min(to, LAST_MINUTE));
-  return sql`substring(table_cells from ${first + 1}::int for ${last - first + 1}::int)::int <> 0`;
+  return anyCell('table', first, cellOf(date, Math.min(to, LAST_MINUTE)));
 }

@@ -12,8 +12,11 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { serviceDayAt, toLocal } from '../../venueTime';
 import { planColumns, slotsOf } from '../reservations/slots';
-import type { Found } from './nearest';
+import { cardColumn } from './card';
+import { allOf, opaque, type Filter } from './filter';
+import type { Ranked, RankedCard } from './nearest';
 import { mayBeOpen, mayHaveSlot } from './weekCells';
+import type { Zones } from './zoneAround';
 
 const AROUND_MINUTES = 60;
 const SLOTS_ON_CARD = 3;
@@ -30,7 +33,7 @@ export interface Wish {
   table?: Table;
 }
 
-type Candidate = Found<(typeof planColumns)[number]>;
+export type Granted = RankedCard & { freeSlots?: string[] };
 
 function clockAt(instant: Date, zone: string) {
   const local = toLocal(instant, zone);
@@ -46,53 +49,58 @@ function mayHaveTable({ date, time }: Table, now: Date, zone: string) {
   return mayHaveSlot(date, Math.max(earliest, wanted - AROUND_MINUTES), wanted + AROUND_MINUTES);
 }
 
-/** Conditions on `listings` that keep every match. The few venues outside `zone` are all kept. */
-export function narrowTo({ openNow, table }: Wish, now: Date, zone: string) {
+/** A filter that keeps every match. The few venues outside the usual zone are all kept. */
+export function narrowTo({ openNow, table }: Wish, now: Date, { zone, mixed }: Zones): Filter {
   const byClock = [
     ...(openNow ? [mayBeOpen(...clockAt(now, zone))] : []),
     ...(table ? [mayHaveTable(table, now, zone)] : []),
   ];
-  return [
-    ...(table ? [sql`max_party >= ${table.partySize}`] : []),
-    sql`(${sql.join(byClock, sql` and `)} or time_zone <> ${zone})`,
-  ];
+  const bySize = table ? [sql`max_party >= ${opaque(table.partySize, 'int')}`] : [];
+  return mixed
+    ? { indexed: bySize, conditions: [sql`(${allOf(byClock)} or time_zone <> ${zone})`] }
+    : { indexed: [...bySize, ...byClock] };
 }
 
-function freeSlotsAround({ date, time }: Table, venue: Candidate, loads: SlotLoad[], now: Date) {
+const readPlans = ({ db }: Context, candidates: Ranked[], table?: Table) =>
+  db
+    .selectFrom('venues')
+    .select(['id', cardColumn, ...planColumns])
+    .select(
+      sql<SlotLoad[] | null>`(
+        select json_agg(json_build_object('slot', slot, 'booked', booked, 'closed', closed))
+        from slot_loads where venue_id = venues.id and date = ${table?.date ?? null}
+      )`.as('loads'),
+    )
+    .where(sql<boolean>`listed and id = any(${candidates.map(({ id }) => id)})`)
+    .execute();
+
+type Plan = Awaited<ReturnType<typeof readPlans>>[number];
+
+function freeSlotsAround({ date, time }: Table, venue: Plan, now: Date) {
   if (!isBookableDate(date, serviceDayAt(now, venue.timeZone))) return [];
   const gap = (slot: string) => Math.abs(minutesIntoServiceDay(slot) - minutesIntoServiceDay(time));
   const slots = venue.slots.filter((slot) => gap(slot) <= AROUND_MINUTES);
-  return slotsOf({ ...venue, slots }, date, loads, now)
+  return slotsOf({ ...venue, slots }, date, venue.loads ?? [], now)
     .flatMap(({ slot, available }) => (available ? [slot] : []))
     .sort((a, b) => gap(a) - gap(b))
     .slice(0, SLOTS_ON_CARD)
     .sort(compareSlots);
 }
 
-async function loadsByVenue({ db }: Context, venues: Candidate[], date: string) {
-  const { rows } = await sql<{ venueId: string; loads: SlotLoad[] }>`
-    select venue_id, json_agg(json_build_object('slot', slot, 'booked', booked, 'closed', closed)) as loads
-    from slot_loads where venue_id = any(${venues.map(({ id }) => id)}) and date = ${date}
-    group by venue_id
-  `.execute(db);
-  return new Map(rows.map(({ venueId, loads }) => [venueId, loads]));
-}
-
 /** The candidates that truly match, with their free slots when a table was asked for. */
-export async function grant<T extends Candidate>(
+export async function grant(
   ctx: Context,
   { openNow, table }: Wish,
-  candidates: T[],
-): Promise<(T & { freeSlots?: string[] })[]> {
-  const open = candidates.filter(
-    (venue) => !openNow || isOpenAt(venue, ...clockAt(ctx.now, venue.timeZone)),
-  );
-  if (!table || open.length === 0) return open;
-  const loads = await loadsByVenue(ctx, open, table.date);
-  return open
-    .map((venue) => ({
-      ...venue,
-      freeSlots: freeSlotsAround(table, venue, loads.get(venue.id) ?? [], ctx.now),
-    }))
-    .filter(({ freeSlots }) => freeSlots.length > 0);
+  candidates: Ranked[],
+): Promise<Granted[]> {
+  if (candidates.length === 0) return [];
+  const venues = await readPlans(ctx, candidates, table);
+  const venueById = new Map(venues.map((venue) => [venue.id, venue]));
+
+  return candidates.flatMap(({ id, chord }) => {
+    const venue = venueById.get(id);
+    if (!venue || (openNow && !isOpenAt(venue, ...clockAt(ctx.now, venue.timeZone)))) return [];
+    const freeSlots = table && freeSlotsAround(table, venue, ctx.now);
+    return freeSlots?.length === 0 ? [] : { id, chord, card: venue.card, freeSlots };
+  });
 }

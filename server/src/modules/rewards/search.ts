@@ -5,13 +5,13 @@ import type { UserContext } from '../../context';
 import { mapPage, readCursor, toPage } from '../../db/paging';
 import type { Handler } from '../../module';
 import { visitedVenueIds } from '../checkIns/visitedVenues';
-import { chordFrom, keyOf, nearest, nearestKey, type Found } from '../discover/nearest';
+import { presentCard } from '../discover/card';
+import { chordFrom, keyOf, nearestCards, nearestKey, type RankedCard } from '../discover/nearest';
 import { optionalPhotoUrl } from '../photos/photoUrl';
 import { listingHas } from '../points/listingHas';
 import { originOf } from '../points/origin';
 import { rewardsWithVenue } from './catalogue';
 
-const columns = ['name', 'photoIds', 'lat', 'lng'] as const;
 const offersRewards = listingHas('rewards', sql`active`);
 
 /** The list has two parts, each nearest first: the venues that the guest has visited, then the others. */
@@ -24,13 +24,11 @@ interface Part {
 }
 
 async function visitedVenues(ctx: UserContext, { origin, after, count }: Part) {
-  const { rows } = await sql<Found<(typeof columns)[number]>>`
-    select id, chord, ${sql.join(columns.map((column) => sql.ref(column)))}
-    from (
-      select id, ${origin ? chordFrom(origin) : sql`0::float8`} as chord from listings
+  const { rows } = await sql<RankedCard>`
+    select * from (
+      select id, card, ${origin ? chordFrom(origin) : sql`0::float8`} as chord from listings
       where id = any(${visitedVenueIds(ctx)}) and ${offersRewards}
     ) as visited
-    join venues using (id)
     where ${after ? sql`(chord, id) > (${sql.join(after)})` : sql`true`}
     order by chord, id limit ${count}
   `.execute(ctx.db);
@@ -40,7 +38,7 @@ async function visitedVenues(ctx: UserContext, { origin, after, count }: Part) {
 async function otherVenues(ctx: UserContext, { origin, after, count }: Part) {
   if (!origin || count === 0) return [];
   const conditions = [offersRewards, sql`id <> all(${visitedVenueIds(ctx)})`];
-  return nearest(ctx.db, { ...origin, radius: NEARBY_KM, conditions, after, count }, columns);
+  return nearestCards(ctx.db, { ...origin, radius: NEARBY_KM, conditions, after, count });
 }
 
 export const searchRewards: Handler<Endpoints['searchRewards']> = async (
@@ -67,10 +65,13 @@ export const searchRewards: Handler<Endpoints['searchRewards']> = async (
   const rewards = await rewardsWithVenue(ctx)
     .where(sql<boolean>`active and venue_id = any(${page.items.map(({ id }) => id)})`)
     .execute();
-  return mapPage(page, (venue) => ({
-    ...venue,
-    photo: optionalPhotoUrl(ctx, venue.photoIds[0], 'thumb'),
-    distanceKm: origin ? distanceKm(origin, venue) : null,
-    rewards: rewards.filter(({ venueId }) => venueId === venue.id),
-  }));
+  return mapPage(page, ({ card }) => {
+    const venue = presentCard(ctx, card);
+    return {
+      ...venue,
+      photo: optionalPhotoUrl(ctx, venue.coverId, 'thumb'),
+      distanceKm: origin ? distanceKm(origin, venue) : null,
+      rewards: rewards.filter(({ venueId }) => venueId === venue.id),
+    };
+  });
 };

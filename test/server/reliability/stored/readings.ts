@@ -62,4 +62,14 @@ export const readings = {
       lat: -23.56,
     });
   },
+
+  async '009_listing_cards'({ guest }) {
+    const card = {
+      district: 'Consolação',
+      crowdUpdatedAt: '2027-03-05T20:30:00.125Z',
+      ratingAvg: 4,
+    };
+    await expectItems(guest.searchVenues(PAULISTA), [card]);
+    await expectItems(guest.listFavourites(), [card]);
+  },
 };
