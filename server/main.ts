@@ -1,11 +1,14 @@
 import closeWithGrace from 'close-with-grace';
 import { createTransport } from 'nodemailer';
+import pino from 'pino';
 import { createLogger } from './src/log';
 import { readSettings, readVariable } from './src/settings';
 import { startServer } from './src/start';
 
 try {
-  const log = createLogger(readVariable('LOG_LEVEL'));
+  // Lines are written in batches, since a write for each request would wake a thread each time.
+  const lines = pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+  const log = createLogger(readVariable('LOG_LEVEL'), lines);
   const server = await startServer({
     databaseUrl: readVariable('DATABASE_URL'),
     mailer: createTransport(

@@ -5,11 +5,11 @@ import multipart from '@fastify/multipart';
 import { limits } from '@partiu/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { Services } from '../context';
 import { modules } from '../modules';
 import { refuse } from '../refusal';
 import { refuseUnreadable, sendError } from './errors';
+import { addBrowserHeaders, addCommonHeaders } from './headers';
 import { serveHealth } from './health';
 import { serveOpenApi } from './openApi';
 import { serializerCompiler } from './serialise';
@@ -35,12 +35,7 @@ export async function buildHttp(
   http.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendError).setNotFoundHandler(() => refuse('NOT_FOUND'));
 
-  http.addHook('onRequest', (request, reply, done) => {
-    reply.header('x-request-id', request.id);
-    // The app corrects a phone's clock by it, so it comes from the clock that the rules use.
-    reply.header('date', services.clock().toUTCString());
-    done();
-  });
+  addCommonHeaders(http, services.clock);
   http.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
     log.info({
       method,
@@ -53,14 +48,6 @@ export async function buildHttp(
     done();
   });
 
-  // Fastify's plugin for helmet would work out the same headers anew for every request.
-  const addSecurityHeaders = helmet({
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
-  http.addHook('onRequest', (request, reply, done) =>
-    addSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
   // Any origin may call: sessions are bearer tokens, which a browser never adds by itself.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await http.register(compress, {
@@ -75,6 +62,9 @@ export async function buildHttp(
   await serveOpenApi(http, services.settings);
   serveHealth(http, services.db);
   serveEndpoints(http, services);
-  for (const module of modules) module.routes?.(http, services);
+  await http.register(async (web) => {
+    addBrowserHeaders(web);
+    for (const module of modules) module.routes?.(web, services);
+  });
   return http;
 }

@@ -34,6 +34,17 @@ test('the icon and the font that a page names are served from our own address', 
   }
 });
 
+test('pages have a content policy, and no answer may be sniffed or fetched without TLS', async () => {
+  const headersOf = async (path) => Object.fromEntries((await fetch(server.url + path)).headers);
+  for (const path of ['/terms', '/open/reservations', '/venues?lat=0&lng=0', '/me', '/nowhere'])
+    expect(await headersOf(path)).toMatchObject({
+      'x-content-type-options': 'nosniff',
+      'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    });
+  for (const path of ['/terms', '/delete-account', '/open/reservations'])
+    expect((await headersOf(path))['content-security-policy']).toContain("script-src 'self'");
+});
+
 test('a shared venue has a preview card with a JPEG, opens the app, and keeps markup as text', async () => {
   const owner = await aPerson(server);
   const photo = await owner.uploadPhoto(

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { contextOf, type Services } from '../../context';
+import { CACHE_FOR_EVER } from '../../http/headers';
 import { createLoadLimit } from '../../http/overload';
 import { readTemplate } from '../../serverPath';
 import { preview } from './previews';
@@ -55,10 +56,7 @@ export function serveAppLinks(http: FastifyInstance, services: Services): void {
         .where('id', '=', request.params.id)
         .executeTakeFirstOrThrow();
       const jpeg = await sharp(card).jpeg().toBuffer();
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'public, max-age=31536000, immutable')
-        .send(jpeg);
+      return reply.type('image/jpeg').headers(CACHE_FOR_EVER).send(jpeg);
     },
   );
 }

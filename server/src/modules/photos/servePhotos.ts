@@ -2,6 +2,7 @@ import { field, photoPath, photoSizes } from '@partiu/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Services } from '../../context';
+import { CACHE_FOR_EVER } from '../../http/headers';
 
 export function servePhotos(http: FastifyInstance, { db }: Services): void {
   for (const size of photoSizes) {
@@ -14,10 +15,7 @@ export function servePhotos(http: FastifyInstance, { db }: Services): void {
           .select(size)
           .where('id', '=', params.id)
           .executeTakeFirstOrThrow();
-        return reply
-          .type('image/webp')
-          .header('cache-control', 'public, max-age=31536000, immutable')
-          .send(photo[size]);
+        return reply.type('image/webp').headers(CACHE_FOR_EVER).send(photo[size]);
       },
     );
   }
