@@ -8,12 +8,14 @@ export const derive = ({ appSecret }: Settings, purpose: string, value: string) 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
-export function seal(key: Buffer, text: string): string {
+/** Good for one text. Setting it up takes longer than using it. */
+export function createSeal(key: Buffer): (text: string) => string {
   const iv = randomBytes(IV_BYTES);
   const cipher = createCipheriv('aes-256-gcm', key, iv);
-  return Buffer.concat([iv, cipher.update(text), cipher.final(), cipher.getAuthTag()]).toString(
-    'base64',
-  );
+  return (text) =>
+    Buffer.concat([iv, cipher.update(text), cipher.final(), cipher.getAuthTag()]).toString(
+      'base64',
+    );
 }
 
 export function unseal(key: Buffer, sealed: string): string {

@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
+import type { ErrorCode } from '@partiu/contract';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { NoResultError } from 'kysely';
 import { Refusal } from '../refusal';
@@ -12,9 +13,13 @@ const PASSING_CODE =
 const PASSING_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
 
+/** What the database's own `refuse` raises. */
+const REFUSED_IN_SQL = 'PT001';
+
 /** The one place where anything thrown becomes an answer. */
 function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
+  if (error.code === REFUSED_IN_SQL) return new Refusal(error.message as ErrorCode);
   if (error instanceof NoResultError || error.validationContext === 'params')
     return new Refusal('NOT_FOUND');
   if (error.validation) {

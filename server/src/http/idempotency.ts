@@ -3,7 +3,7 @@ import type { UserContext } from '../context';
 import { compileOnce } from '../db/compileOnce';
 import { sendWithNext } from '../db/transaction';
 import { Refusal, refuse } from '../refusal';
-import { derive, seal, unseal } from '../secrets';
+import { createSeal, derive, unseal } from '../secrets';
 import { checkAnswer } from './serialise';
 
 export const IDEMPOTENCY_MS = DAY_MS;
@@ -64,10 +64,11 @@ export async function once(
     return output?.decode(JSON.parse(unseal(sealKey, first.sealedAnswer)).answer);
   }
 
+  // A crowd may queue for a row that `write` locks, so as little as possible is left for after it.
+  const seal = createSeal(sealKey);
   const result = await write();
   if (result instanceof Refusal) return result;
-  // A crowd may be queueing for a row that `write` has locked, so what follows is kept short.
-  const sealed = seal(sealKey, JSON.stringify({ answer: output && checkAnswer(output, result) }));
+  const sealed = seal(JSON.stringify({ answer: output && checkAnswer(output, result) }));
   await sendWithNext(db, remember(db, user.id, keyHash, requestHash, sealed, now));
   return result;
 }

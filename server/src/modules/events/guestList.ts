@@ -17,7 +17,7 @@ const moveCount = (db: QueryCreator<Tables>, id: string, by: 1 | -1, now: Date) 
     .set((eb) => ({ confirmedCount: eb('confirmedCount', '+', by) }))
     .where('id', '=', id)
     .where('startsAt', '>', now)
-    .returningAll();
+    .returning(['id', 'capacity', 'confirmedCount']);
 
 function obstacleToJoining({ now }: Context, event: EventRecord) {
   if (event.cancelled) return 'EVENT_CANCELLED';

@@ -10,7 +10,7 @@ import type { Row } from '../../db/database';
 import { mapPage, pageByTime } from '../../db/paging';
 import type { Handler } from '../../module';
 import { optionalPhotoUrl } from '../photos/photoUrl';
-import { idIs, startsAfter, statusIs } from './conditions';
+import { idIs, isOverdue, startsAfter, statusIs } from './conditions';
 
 /** What a ticket and its notifications say about the venue. */
 export const ticketColumns = [
@@ -51,18 +51,15 @@ export const presentTicket = (ctx: Context, ticket: Ticket) => ({
 });
 
 /** The one table that a guest may hold at a venue on a day. */
-export async function heldTable(
+export const heldTable = (
   { db, now }: Context,
   holder: Pick<Row<'reservations'>, 'userId' | 'venueId' | 'date'>,
-) {
-  const held = await db
+) =>
+  db
     .selectFrom('reservations')
-    .select(['id', 'status', 'startsAt'])
+    .select(['id', isOverdue(now).as('overdue')])
     .where((eb) => eb.and(holder))
-    .where(statusIs('pending', 'approved'))
-    .executeTakeFirst();
-  return held && { id: held.id, overdue: reservationStatusAt(held, now) === 'expired' };
-}
+    .where(statusIs('pending', 'approved'));
 
 export const getReservation: Handler<Endpoints['getReservation']> = async (ctx, { id }) =>
   presentTicket(

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { refuse } from '../../refusal';
+import { sendWithNext } from '../../db/transaction';
 
 export interface SlotKey {
   venueId: string;
@@ -16,20 +16,19 @@ export const readLoads = ({ db }: Context, venueId: string) =>
 
 /**
  * The guard against overbooking. Everyone who wants the slot queues on this one row until the
- * holder commits, so call it last.
+ * holder commits, so call it last: it then travels with the commit, which fails if the slot is full.
  */
 export async function takePlace(
   { db }: Context,
   { venueId, date, slot }: SlotKey,
   { capacity, evenIfClosed = false }: { capacity: number; evenIfClosed?: boolean },
 ): Promise<void> {
-  const { rows } = await sql`
+  const guard = sql`
     insert into slot_loads as load (venue_id, date, slot, booked) values (${venueId}, ${date}, ${slot}, 1)
     on conflict (venue_id, date, slot) do update set booked = load.booked + 1
-      where load.booked < ${capacity} and (not load.closed or ${evenIfClosed})
-    returning booked
-  `.execute(db);
-  if (rows.length === 0) refuse('SLOT_FULL');
+      where case when load.booked < ${capacity} and (not load.closed or ${evenIfClosed}) then true else refuse('SLOT_FULL') end
+  `;
+  await sendWithNext(db, guard.compile(db));
 }
 
 export async function releasePlaces({ db }: Context, reservationIds: string[]): Promise<void> {

@@ -59,7 +59,9 @@ export const listSlots: Handler<Endpoints['listSlots']> = async (ctx, { id, date
   const date = asked ?? today;
   const loads = await readLoads(ctx, id).where('date', '=', date).execute();
   const slots = slotsOf(venue, date, loads, ctx.now);
-  const held = ctx.user && (await heldTable(ctx, { userId: ctx.user.id, venueId: id, date }));
+  const held =
+    ctx.user &&
+    (await heldTable(ctx, { userId: ctx.user.id, venueId: id, date }).executeTakeFirst());
   return {
     ...wholeList(slots),
     date,

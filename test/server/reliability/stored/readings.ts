@@ -72,4 +72,10 @@ export const readings = {
     await expectItems(guest.searchVenues(PAULISTA), [card]);
     await expectItems(guest.listFavourites(), [card]);
   },
+
+  async '010_refusals'({ owner }) {
+    const table = { id, source: 'phone', slot: '20:00', partySize: 2, fullName: 'Seu Nilo' };
+    const bookInClosedSlot = () => outcome(owner.createBooking({ ...table, date: '2027-03-13' }));
+    expect([await bookInClosedSlot(), await bookInClosedSlot()]).toEqual(['ok', 'SLOT_FULL']);
+  },
 };
