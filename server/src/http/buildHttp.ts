@@ -53,7 +53,8 @@ export async function buildHttp(
   await http.register(compress, {
     encodings: ['gzip'],
     // The quickest level takes three quarters off a page, which then fits one of Node's pooled buffers.
-    zlibOptions: { level: 1, chunkSize: 4000 },
+    // A small window finds the repeats between neighbouring items, without 256 KB of memory for each answer.
+    zlibOptions: { level: 1, chunkSize: 4000, windowBits: 12, memLevel: 6 },
     syncThreshold: 32 * 1024,
     globalDecompression: false,
   });

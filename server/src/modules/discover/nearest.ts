@@ -22,6 +22,7 @@ export interface Ranked {
 export type RankedCard = Ranked & { card: StoredCard };
 
 export const keyOf = ({ chord, id }: Ranked): NearestKey => [chord, id];
+const byKey = (a: Ranked, b: Ranked) => a.chord - b.chord || (a.id < b.id ? -1 : 1);
 
 export interface Search extends Circle, Filter {
   after?: NearestKey;
@@ -53,31 +54,30 @@ async function nearest<Found extends Ranked>(
   const within = (chord: number) => allOf([sql`spot <@ ${boxAround(search, chord)}`, ...indexed]);
   const page = (rows: Found[]) => rows.slice(0, count).filter(({ chord }) => chord <= edge);
 
+  const outwards = (picked: typeof columns, limit: number) => sql<Found>`
+    select ${picked}, ${chordFrom(search)} as chord from listings where ${within(edge)}
+    order by spot <-> ${spotOf(search)} limit ${opaque(limit, 'int')}`;
+
   const mayGiveUp = byRow.length > 0;
-  const { rows: walked } = await sql<Found>`
-    select * from (
-      select ${columns} from (
-        select *, ${chordFrom(search)} as chord from (
-          select * from listings where ${within(edge)}
-          order by spot <-> ${spotOf(search)} limit ${opaque(mayGiveUp ? NEIGHBOURS : null, 'int')}
-        ) as walk
-      ) as listings
-      where ${matches} limit ${opaque(count + SPARE, 'int')}
-    ) as walked order by chord, id
-  `.execute(db);
+  const walk = mayGiveUp
+    ? sql<Found>`
+        select ${columns}, chord from (${outwards(sql`*`, NEIGHBOURS)}) as listings
+        where ${matches} limit ${opaque(count + SPARE, 'int')}`
+    : outwards(columns, count + SPARE);
+  const walked = (await walk.execute(db)).rows.sort(byKey);
   const reach = Math.min(walked[count - 1]?.chord ?? edge, edge);
   const foundAll = !mayGiveUp && walked.length < count + SPARE;
   if (foundAll || mapKeepsOrder(search, reach, walked.at(-1)?.chord ?? 0)) return page(walked);
 
   const { rows } = await sql<Found>`
-    select ${columns} from (select *, ${chordFrom(search)} as chord from listings) as listings
+    select ${columns}, chord from (select *, ${chordFrom(search)} as chord from listings) as listings
     where ${within(reach)} and ${matches}
     order by chord, id limit ${opaque(count, 'int')}
   `.execute(db);
   return page(rows);
 }
 
-export const nearestIds = (db: Db, search: Search) => nearest<Ranked>(db, search, sql`id, chord`);
+export const nearestIds = (db: Db, search: Search) => nearest<Ranked>(db, search, sql`id`);
 
 export const nearestCards = (db: Db, search: Search) =>
-  nearest<RankedCard>(db, search, sql`id, chord, card`);
+  nearest<RankedCard>(db, search, sql`id, card`);
