@@ -4,6 +4,7 @@ import type { Db, Row } from '../../db/database';
 import { pageOfList } from '../../db/paging';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
+import { deleteOwn } from '../accounts/deleteOwn';
 import { activateAddress } from '../accounts/profile';
 import { geocode } from '../postcodes/geocode';
 
@@ -81,11 +82,4 @@ export const updateAddress: Handler<Endpoints['updateAddress']> = async (
   return address;
 };
 
-export const deleteAddress: Handler<Endpoints['deleteAddress']> = async ({ db, user }, { id }) => {
-  await db
-    .deleteFrom('addresses')
-    .where('id', '=', id)
-    .where('userId', '=', user.id)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-};
+export const deleteAddress = deleteOwn('addresses');

@@ -2,6 +2,7 @@ import type { Endpoints } from '@partiu/contract';
 import { mapPage, pageByTime } from '../../db/paging';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
+import { deleteOwn } from '../accounts/deleteOwn';
 import { authorName } from '../reviews/authorName';
 import { shownReview } from '../reviews/readReviews';
 
@@ -29,11 +30,4 @@ export const listBlocks: Handler<Endpoints['listBlocks']> = async ({ db, user },
   return mapPage(page, (block) => ({ ...block, authorName: authorName(block.displayName) }));
 };
 
-export const unblockAuthor: Handler<Endpoints['unblockAuthor']> = async ({ db, user }, { id }) => {
-  await db
-    .deleteFrom('blocks')
-    .where('id', '=', id)
-    .where('userId', '=', user.id)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-};
+export const unblockAuthor = deleteOwn('blocks');

@@ -4,6 +4,7 @@ import type { UserContext } from '../../context';
 import { pageOfList } from '../../db/paging';
 import { sendWithNext } from '../../db/transaction';
 import type { Handler, Sweep } from '../../module';
+import { deleteOwn } from '../accounts/deleteOwn';
 
 const lastCall = (now: Date) => new Date(now.getTime() + BOOKING_NOTICE_MS);
 
@@ -30,14 +31,7 @@ export const myWaits = ({ db, now, user }: UserContext) =>
 export const listWaitlist: Handler<Endpoints['listWaitlist']> = async (ctx, paging) =>
   pageOfList(await myWaits(ctx), paging);
 
-export const leaveWaitlist: Handler<Endpoints['leaveWaitlist']> = async ({ db, user }, { id }) => {
-  await db
-    .deleteFrom('waitlistEntries')
-    .where('id', '=', id)
-    .where('userId', '=', user.id)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-};
+export const leaveWaitlist = deleteOwn('waitlistEntries');
 
 /** A guest who gets a table cannot take another there that day, so there is nothing left to wait for. */
 export async function stopWaitingForTable(
