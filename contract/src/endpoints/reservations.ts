@@ -85,6 +85,8 @@ const waitlistEntry = z.object({
   date: z.string().nullable(),
   slot: z.string().nullable(),
   partySize: z.number().nullable(),
+  startsAt: field.instant,
+  localStartsAt: z.string(),
   createdAt: field.instant,
 });
 export type WaitlistEntry = z.input<typeof waitlistEntry>;

@@ -21,6 +21,15 @@ describe('for a table', () => {
     return { ...house, holder, id, entry, cancel, edit };
   }
 
+  test("an entry gives its start as an instant and on the venue's clock", async () => {
+    const house = await aHouse(server, { slotCapacity: 1, timeZone: 'America/Rio_Branco' });
+    await house.book({}, await aPerson(server));
+    expect(await house.guest.joinWaitlist(house.table())).toMatchObject({
+      startsAt: '2027-03-06T01:00:00.000Z',
+      localStartsAt: `${FRIDAY}T20:00`,
+    });
+  });
+
   test('everyone waiting is told once, with a link to the form filled in', async () => {
     const { guest, holder, venue, table, book, cancel } = await aFullSlot();
     const other = await aPerson(server, 'Bia', 'en');

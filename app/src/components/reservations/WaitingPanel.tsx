@@ -1,4 +1,4 @@
-import { HOUR_MS, serviceDayOf, type WaitlistEntry } from '@partiu/contract';
+import { venueToday, type WaitlistEntry } from '@partiu/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
@@ -6,10 +6,6 @@ import { useNow } from '../../hooks/useNow';
 import { useLeaveWaitlistMutation } from '../../services/api/reservations';
 import { formatDay } from '../../utils/format';
 import { IconButton, Panel, PanelRow } from '../ui';
-
-/** An entry carries no zone. Brazil's other clocks start a new day within two hours of this one, before dawn. */
-const brasiliaToday = (now: Date) =>
-  serviceDayOf(new Date(now.getTime() - 3 * HOUR_MS).toISOString().slice(0, 16));
 
 function WaitingRow({ entry, today }: { entry: WaitlistEntry; today: string }) {
   const { t } = useTranslation();
@@ -51,11 +47,11 @@ function WaitingRow({ entry, today }: { entry: WaitlistEntry; today: string }) {
 
 export function WaitingPanel({ entries }: { entries: WaitlistEntry[] }) {
   const { t } = useTranslation();
-  const today = brasiliaToday(useNow());
+  const now = useNow();
   return (
     <Panel title={t('reservations.waitlist.title')}>
       {entries.map((entry) => (
-        <WaitingRow key={entry.id} entry={entry} today={today} />
+        <WaitingRow key={entry.id} entry={entry} today={venueToday(entry, now)} />
       ))}
     </Panel>
   );

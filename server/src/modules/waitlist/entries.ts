@@ -4,6 +4,7 @@ import type { UserContext } from '../../context';
 import { pageOfList } from '../../db/paging';
 import { sendWithNext } from '../../db/transaction';
 import type { Handler, Sweep } from '../../module';
+import { toLocal } from '../../venueTime';
 import { deleteOwn } from '../accounts/deleteOwn';
 
 const lastCall = (now: Date) => new Date(now.getTime() + BOOKING_NOTICE_MS);
@@ -12,8 +13,9 @@ const listIsOpen = (now: Date) =>
   sql<boolean>`(events.starts_at > ${now} and events.cancelled_at is null)`;
 
 /** What the caller is waiting for and could still get, soonest first. */
-export const myWaits = ({ db, now, user }: UserContext) =>
-  db
+export async function myWaits({ db, now, user }: UserContext) {
+  const startsAt = sql<Date>`coalesce(events.starts_at, entry.starts_at)`;
+  const waits = await db
     .selectFrom('waitlistEntries as entry')
     .innerJoin('venues', 'venues.id', 'entry.venueId')
     .leftJoin('events', 'events.id', 'entry.eventId')
@@ -21,12 +23,16 @@ export const myWaits = ({ db, now, user }: UserContext) =>
     .select(({ fn }) => [
       fn.coalesce('events.name', 'venues.name').as('name'),
       fn.coalesce('events.date', 'entry.date').as('date'),
+      startsAt.as('startsAt'),
+      'timeZone',
     ])
     .where('userId', '=', user.id)
     .where((eb) => eb.or([eb('entry.startsAt', '>=', lastCall(now)), listIsOpen(now)]))
-    .orderBy(({ fn }) => fn.coalesce('events.startsAt', 'entry.startsAt'))
+    .orderBy(startsAt)
     .orderBy('entry.id')
     .execute();
+  return waits.map((wait) => ({ ...wait, localStartsAt: toLocal(wait.startsAt, wait.timeZone) }));
+}
 
 export const listWaitlist: Handler<Endpoints['listWaitlist']> = async (ctx, paging) =>
   pageOfList(await myWaits(ctx), paging);
