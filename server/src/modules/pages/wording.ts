@@ -39,7 +39,7 @@ export const pageWording: Record<Language, typeof portuguese> = {
     continueInApp: 'Continue in the app',
     needsApp: 'Open this link on the phone that has Partiu installed.',
     gone: 'This is no longer available',
-    goneHint: 'Plenty of good places are waiting in the app.',
+    goneHint: 'Plenty of good venues are waiting in the app.',
     deletion: {
       intro: 'You can delete your account right here, without the app. It cannot be undone.',
       effects: [

@@ -10,7 +10,7 @@ const wording = (venue: string) => ({
   en: {
     title: `You are now on the staff of ${venue}`,
     body: 'Sign in to Partiu with this address to answer table requests, run the door list, set the crowd level and show the check-in QR.',
-    footnote: 'Never heard of this place? Just ignore this: nobody there sees your data.',
+    footnote: 'Never heard of this venue? Just ignore this: nobody there sees your data.',
   },
 });
 
