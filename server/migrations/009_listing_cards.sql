@@ -18,6 +18,11 @@ begin
 end
 $$;
 
+-- 'bar' becomes '0b0a0r0', whose trigrams are its letters and pairs of letters, so that even a search
+-- for one letter has some. Digits stand in for the characters that pg_trgm would pass over.
+create function spell_out(words text) returns text language sql immutable
+  return regexp_replace(replace(regexp_replace(words, '[^a-z0-9 ]', '2', 'g'), ' ', '1'), '', '0', 'g');
+
 drop index listings_by_place, listings_by_place_slim, listings_by_name, listings_category_idx,
   listings_crowd_crowd_updated_at_idx;
 drop function box_around;
@@ -28,12 +33,13 @@ alter table listings
   alter column card set not null,
   -- On a Mercator map, in degrees of the equator.
   add column spot point not null generated always as (point(place[0], degrees(asinh(tan(radians(place[1])))))) stored,
+  add column spelling text not null generated always as (spell_out(search_name)) stored,
   add column open_span int4range not null generated always as (day_span(open_cells)) stored,
   add column table_span int4range not null generated always as (day_span(table_cells)) stored;
 
 -- A walk outwards passes over what these columns rule out, without reading those rows.
 create index listings_by_spot on listings using gist (
-  spot, search_name gist_trgm_ops (siglen = 128), category gist_trgm_ops (siglen = 24),
+  spot, spelling gist_trgm_ops (siglen = 128), category gist_trgm_ops (siglen = 24),
   max_party, open_span, table_span, time_zone, crowd_updated_at
 );
 

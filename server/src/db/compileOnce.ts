@@ -16,10 +16,8 @@ export function compileOnce<Values extends unknown[], Row>(
   const placeholders = Array.from({ length: build.length - 1 }, (_, n) => new Placeholder(n));
 
   return (db: Db, ...values: Values): CompiledQuery<Row> => {
-    const { sql, query, queryId, parameters } = (template ??= build(
-      db,
-      ...(placeholders as Values),
-    ).compile());
+    template ??= build(db, ...(placeholders as Values)).compile();
+    const { sql, query, queryId, parameters } = template;
     const filled = parameters.map((each) =>
       each instanceof Placeholder ? values[each.position] : each,
     );

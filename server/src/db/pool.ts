@@ -2,15 +2,12 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
-const UUID_ARRAY = 2951;
 
 // A date stays text, since pg would turn it into a midnight in this process's zone.
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
-// Ids are never quoted, so they can do without pg's array parser, which goes letter by letter.
-types.setTypeParser(UUID_ARRAY, (ids: string) => ids.match(/[\da-f-]{36}/g) ?? []);
 
 /** For a running server's pools, so that no lock and no dead connection holds anything for long. */
 export const impatient: pg.PoolConfig = {

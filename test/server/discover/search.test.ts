@@ -61,6 +61,9 @@ test.each([
   ['rock\\', ['Rock\\Roll']],
   ['joe’s', ["Joe's"]],
   ['🍕', ['Fatia 🍕']],
+  ['j', ["Joe's"]],
+  ['2', []],
+  ['bar1z', []],
   ['nada', []],
 ])('the search %j finds %j', async (q, found) => {
   const all = [
@@ -103,6 +106,8 @@ test('a rare match behind thousands of nearer venues still fills the page', asyn
     })),
     ...Array.from({ length: 25 }, (_, i) => ({ ...rare, ...north(10 + i / 10) })),
     { ...rare, ...north(16) },
+    // With a second zone in reach, hours are tried row by row.
+    { timeZone: 'America/Manaus' },
   ]);
   for (const search of [
     { q: 'raro' },
@@ -115,6 +120,15 @@ test('a rare match behind thousands of nearer venues still fills the page', asyn
     expect(await names(search)).toEqual(Array(25).fill('Raro'));
   }
 }, 30_000);
+
+test('a lone venue on another clock is found among hundreds that are closed', async () => {
+  const hours = { fri: [{ opens: '12:00', closes: '17:30' }] };
+  await manyVenues(server, [
+    ...Array.from({ length: 300 }, (_, i) => ({ hours, ...north(i / 30) })),
+    { name: 'Manaus', hours, timeZone: 'America/Manaus', ...north(7) },
+  ]);
+  expect(await names({ openNow: true })).toEqual(['Manaus']);
+});
 
 test('gives the wall clock of the venues around', async () => {
   await manyVenues(server, [{ timeZone: 'America/Manaus' }]);

@@ -10,11 +10,6 @@ export interface Filter {
   conditions?: Condition[];
 }
 
-export const combine = (filters: Filter[]): Required<Filter> => ({
-  indexed: filters.flatMap(({ indexed = [] }) => indexed),
-  conditions: filters.flatMap(({ conditions = [] }) => conditions),
-});
-
 export const allOf = (conditions: Condition[]) => sql.join([sql`true`, ...conditions], sql` and `);
 
 /**

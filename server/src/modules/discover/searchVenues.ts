@@ -14,7 +14,7 @@ import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 import { toLocal } from '../../venueTime';
 import { presentCard } from './card';
-import { combine, opaque, type Filter } from './filter';
+import { opaque } from './filter';
 import { keyOf, nearestCards, nearestIds, nearestKey, type Search } from './nearest';
 import { grant, narrowTo, type Granted, type Table, type Wish } from './wish';
 import { zoneAround } from './zoneAround';
@@ -23,26 +23,20 @@ type Input = ParsedArgs<Endpoints['searchVenues']>;
 
 const LARGEST_BATCH = 2000;
 
-function nameHolds(text: string): Filter {
-  if (!text) return {};
-  // With no three letters in a row there is no trigram for the index to go by.
-  return /[a-z\d]{3}/.test(text)
-    ? { indexed: [sql`search_name like ${opaque(`%${text.replace(/[\\%_]/g, '\\$&')}%`)}`] }
-    : { conditions: [sql`strpos(search_name, ${text}) > 0`] };
-}
+/** The spelling finds the candidates in the index, but does not tell one symbol from another. */
+const nameHolds = (text: string) =>
+  sql`spelling like (select '%' || spell_out(${text}) || '%') and strpos(search_name, ${text}) > 0`;
 
-function crowdIs(crowd: Crowd, now: Date): Filter {
+function crowdIs(crowd: Crowd, now: Date) {
   const freshSince = new Date(now.getTime() - CROWD_FRESH_MINUTES * MINUTE_MS);
-  const isFresh = sql`crowd_updated_at >= ${opaque(freshSince, 'timestamptz')}`;
-  return { indexed: [isFresh, sql`crowd = ${opaque(crowd)}`] };
+  return sql`crowd_updated_at >= ${opaque(freshSince, 'timestamptz')} and crowd = ${opaque(crowd)}`;
 }
 
-const filterOf = ({ q, category, crowd }: Input, now: Date) =>
-  combine([
-    q ? nameHolds(foldText(q)) : {},
-    category ? { indexed: [sql`category = ${opaque(category)}`] } : {},
-    crowd ? crowdIs(crowd, now) : {},
-  ]);
+const conditionsOf = ({ q, category, crowd }: Input, now: Date) => [
+  ...(q ? [nameHolds(foldText(q))] : []),
+  ...(category ? [sql`category = ${opaque(category)}`] : []),
+  ...(crowd ? [crowdIs(crowd, now)] : []),
+];
 
 function tableOf({ date, time, partySize }: Input): Table | undefined {
   if (date && time && partySize) return { date, time, partySize };
@@ -52,7 +46,7 @@ function tableOf({ date, time, partySize }: Input): Table | undefined {
 
 /** Takes ever larger batches of candidates until enough of them match, or none is left. */
 async function nearestGranted(ctx: Context, wish: Wish, search: Search) {
-  const filter = combine([search, narrowTo(wish, ctx.now, await zoneAround(ctx.db, search))]);
+  const filter = narrowTo(search, wish, ctx.now, await zoneAround(ctx.db, search));
   const granted = [];
   let { after } = search;
   for (let count = Math.ceil(search.count * 1.25); ; count = Math.min(count * 4, LARGEST_BATCH)) {
@@ -71,7 +65,7 @@ export const searchVenues: Handler<Endpoints['searchVenues']> = async (ctx, inpu
     lat,
     lng,
     radius,
-    ...filterOf(input, ctx.now),
+    indexed: conditionsOf(input, ctx.now),
     after: readCursor(input.cursor, nearestKey),
     count: limit + 1,
   };

@@ -49,16 +49,22 @@ function mayHaveTable({ date, time }: Table, now: Date, zone: string) {
   return mayHaveSlot(date, Math.max(earliest, wanted - AROUND_MINUTES), wanted + AROUND_MINUTES);
 }
 
-/** A filter that keeps every match. The few venues outside the usual zone are all kept. */
-export function narrowTo({ openNow, table }: Wish, now: Date, { zone, mixed }: Zones): Filter {
+/** Tightens a filter without losing a match. The few venues outside the usual zone are all kept. */
+export function narrowTo(
+  { indexed = [], conditions = [] }: Filter,
+  { openNow, table }: Wish,
+  now: Date,
+  { zone, mixed }: Zones,
+): Filter {
   const byClock = [
     ...(openNow ? [mayBeOpen(...clockAt(now, zone))] : []),
     ...(table ? [mayHaveTable(table, now, zone)] : []),
   ];
   const bySize = table ? [sql`max_party >= ${opaque(table.partySize, 'int')}`] : [];
+  const orOtherZone = sql`(${allOf(byClock)} or time_zone <> ${zone})`;
   return mixed
-    ? { indexed: bySize, conditions: [sql`(${allOf(byClock)} or time_zone <> ${zone})`] }
-    : { indexed: [...bySize, ...byClock] };
+    ? { indexed: [...indexed, ...bySize], conditions: [...conditions, orOtherZone] }
+    : { indexed: [...indexed, ...bySize, ...byClock], conditions };
 }
 
 const readPlans = ({ db }: Context, candidates: Ranked[], table?: Table) =>
