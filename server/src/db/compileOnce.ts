@@ -6,8 +6,8 @@ class Placeholder {
 }
 
 /**
- * For the statements that nearly every request runs, where building takes Kysely longer than running
- * takes PostgreSQL. `build` is called once, with placeholders: it may only pass its values on.
+ * For the busiest statements, where building takes Kysely about as long as running takes
+ * PostgreSQL. `build` is called once, with placeholders: it may only pass its values on.
  */
 export function compileOnce<Values extends unknown[], Row>(
   build: (db: Db, ...values: Values) => Compilable<Row>,

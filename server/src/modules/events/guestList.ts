@@ -1,6 +1,7 @@
 import { eventPhase, placesLeft, type Endpoints } from '@partiu/contract';
 import { sql, type QueryCreator } from 'kysely';
 import type { Context } from '../../context';
+import { compileOnce } from '../../db/compileOnce';
 import type { Tables } from '../../db/database';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
@@ -19,6 +20,27 @@ const moveCount = (db: QueryCreator<Tables>, id: string, by: 1 | -1, now: Date) 
     .where('startsAt', '>', now)
     .returning(['id', 'capacity', 'confirmedCount']);
 
+const takeListPlace = compileOnce(
+  (db, eventId: string, userId: string, fullName: string | null, phone: string | null, now: Date) =>
+    db
+      .with('joined', (query) =>
+        moveCount(query, eventId, 1, now)
+          .where('cancelledAt', 'is', null)
+          .where(sql<boolean>`(capacity is null or confirmed_count < capacity)`),
+      )
+      .with('named', (query) =>
+        query
+          .insertInto('rsvps')
+          .columns(['eventId', 'userId', 'fullName', 'phone', 'createdAt'])
+          .expression(sql`select id, ${userId}, ${fullName}, ${phone}, ${now} from joined`),
+      )
+      .with('doneWaiting', (query) =>
+        query.deleteFrom('waitlistEntries').where((eb) => eb.and({ eventId, userId })),
+      )
+      .selectFrom('joined')
+      .selectAll(),
+);
+
 function obstacleToJoining({ now }: Context, event: EventRecord) {
   if (event.cancelled) return 'EVENT_CANCELLED';
   if (!event.listed || eventPhase(event, now) !== 'upcoming') return 'LIST_CLOSED';
@@ -27,7 +49,6 @@ function obstacleToJoining({ now }: Context, event: EventRecord) {
 
 export const joinList: Handler<Endpoints['joinList']> = async (ctx, { id, ...contact }) => {
   const { db, now, user } = ctx;
-  const mine = { eventId: id, userId: user.id };
   const event = await visibleEvent(ctx, id).forKeyShare('venues').executeTakeFirstOrThrow();
   const myEntry = { fullName: null, phone: null, ...event.myEntry, ...contact };
   await rememberContact(ctx, contact);
@@ -36,33 +57,18 @@ export const joinList: Handler<Endpoints['joinList']> = async (ctx, { id, ...con
     await db
       .updateTable('rsvps')
       .set(myEntry)
-      .where((eb) => eb.and(mine))
+      .where((eb) => eb.and({ eventId: id, userId: user.id }))
       .execute();
     return presentEvent(ctx, { ...event, myEntry });
   }
   const obstacle = obstacleToJoining(ctx, event);
   if (obstacle) refuse(obstacle);
 
-  const joined = await db
-    .with('joined', (query) =>
-      moveCount(query, id, 1, now)
-        .where('cancelledAt', 'is', null)
-        .where(sql<boolean>`(capacity is null or confirmed_count < capacity)`),
-    )
-    .with('named', (query) =>
-      query
-        .insertInto('rsvps')
-        .columns(['eventId', 'userId', 'fullName', 'phone', 'createdAt'])
-        .expression(
-          sql`select id, ${user.id}, ${myEntry.fullName}, ${myEntry.phone}, ${now} from joined`,
-        ),
-    )
-    .with('doneWaiting', (query) => query.deleteFrom('waitlistEntries').where((eb) => eb.and(mine)))
-    .selectFrom('joined')
-    .selectAll()
-    .executeTakeFirst();
+  const answer = presentEvent(ctx, { ...event, myEntry });
+  const join = takeListPlace(db, id, user.id, myEntry.fullName, myEntry.phone, now);
+  const [joined] = (await db.executeQuery(join)).rows;
   if (!joined) refuse(obstacleToJoining(ctx, await readEvent(ctx, id)) ?? 'LIST_FULL');
-  return presentEvent(ctx, { ...event, ...joined, myEntry });
+  return Object.assign(answer, joined);
 };
 
 export const leaveList: Handler<Endpoints['leaveList']> = async (ctx, { id }) => {
