@@ -1,6 +1,5 @@
 import {
   AbortedTransactionError,
-  type CompiledQuery,
   type DatabaseConnection,
   type Driver,
   type QueryResult,
@@ -9,13 +8,14 @@ import type pg from 'pg';
 import { sendTogether, type Statement } from './sendTogether';
 import { shareTrips } from './sharedTrips';
 
-export type DeferrableQuery = CompiledQuery & { deferred?: true };
+/** One with `onRowLater` is not waited for. */
+export type DeferrableQuery = Statement & { onRowLater?(row: unknown): void };
 
 const command = (sql: string): Statement => ({ sql, parameters: [] });
 
 /** Takes a connection when it first needs an answer. Until then, statements wait to travel together. */
 class Transaction {
-  readonly waiting = [command('begin')];
+  readonly waiting: DeferrableQuery[] = [command('begin')];
   #client?: pg.PoolClient;
   #isOpen = false;
 
@@ -24,8 +24,12 @@ class Transaction {
   async run(statement: Statement) {
     this.#client ??= await this.pool.connect();
     this.#isOpen = true;
-    const statements = [...this.waiting.splice(0), statement];
-    return (await Promise.all(sendTogether(this.#client, statements))).at(-1)!;
+    const deferred = this.waiting.splice(0);
+    const outcomes = await Promise.all(sendTogether(this.#client, [...deferred, statement]));
+    deferred.forEach(
+      ({ onRowLater }, index) => onRowLater && outcomes[index]?.rows.forEach(onRowLater),
+    );
+    return outcomes.at(-1)!;
   }
 
   async commit() {
@@ -60,7 +64,7 @@ export function pipeliningDriver(pool: pg.Pool): Driver {
 
   async function executeQuery<Row>(this: Session, query: DeferrableQuery) {
     const { transaction } = this;
-    if (transaction && query.deferred) {
+    if (transaction && query.onRowLater) {
       transaction.waiting.push(query);
       return { rows: [] };
     }

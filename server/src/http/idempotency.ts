@@ -1,6 +1,7 @@
 import { DAY_MS, type Endpoint } from '@partiu/contract';
 import type { UserContext } from '../context';
 import { compileOnce } from '../db/compileOnce';
+import { reportedLate } from '../db/lateFields';
 import { sendWithNext } from '../db/transaction';
 import { Refusal, refuse } from '../refusal';
 import { createSeal, derive, unseal } from '../secrets';
@@ -12,7 +13,7 @@ const MAX_KEY_LENGTH = 200;
 const recall = compileOnce((db, userId: string, keyHash: string, since: Date) =>
   db
     .selectFrom('idempotencyKeys')
-    .select(['requestHash', 'sealedAnswer'])
+    .select(['requestHash', 'sealedAnswer', 'lateFields'])
     .where('userId', '=', userId)
     .where('keyHash', '=', keyHash)
     .where('createdAt', '>', since),
@@ -27,7 +28,7 @@ const remember = compileOnce(
     sealedAnswer: string,
     createdAt: Date,
   ) => {
-    const memory = { requestHash, sealedAnswer, createdAt };
+    const memory = { requestHash, sealedAnswer, lateFields: reportedLate, createdAt };
     return db
       .insertInto('idempotencyKeys')
       .values({ userId, keyHash, ...memory })
@@ -61,7 +62,8 @@ export async function once(
   const [first] = (await db.executeQuery(recall(db, user.id, keyHash, since))).rows;
   if (first) {
     if (first.requestHash !== requestHash) refuse('IDEMPOTENCY_KEY_REUSED');
-    return output?.decode(JSON.parse(unseal(sealKey, first.sealedAnswer)).answer);
+    const { answer } = JSON.parse(unseal(sealKey, first.sealedAnswer));
+    return output?.decode(Object.assign(answer, first.lateFields));
   }
 
   // A crowd may queue for a row that `write` locks, so as little as possible is left for after it.

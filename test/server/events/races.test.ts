@@ -25,6 +25,16 @@ test('200 guests for 50 places leave 50', async () => {
   expect(await counts()).toMatchObject({ names: 50, confirmed: 50 });
 });
 
+test('each guest in a rush is told the count that they made, and the same when they ask again', async () => {
+  const { id, crowd } = await aRush(30, 50);
+  const join = (guest) => guest.via({ headers: { 'idempotency-key': 'tonight' } }).joinList({ id });
+  const answers = await Promise.all(crowd.map(join));
+  expect(answers.map(({ confirmedCount }) => confirmedCount).sort((a, b) => a - b)).toEqual(
+    crowd.map((_, index) => index + 1),
+  );
+  expect(await Promise.all(crowd.map(join))).toEqual(answers);
+});
+
 test('one guest tapping ten times takes one place, and frees one', async () => {
   const { id, crowd, counts } = await aRush(2, 5);
   await crowd[1].joinList({ id });

@@ -44,6 +44,7 @@ export interface AccountTables {
     keyHash: string;
     requestHash: string;
     sealedAnswer: string;
+    lateFields: object | null;
     createdAt: Date;
   };
   rateWindows: { key: string; endsAt: Date; spent: number };

@@ -3,11 +3,12 @@ import { sql, type QueryCreator } from 'kysely';
 import type { Context } from '../../context';
 import { compileOnce } from '../../db/compileOnce';
 import type { Tables } from '../../db/database';
+import { completeAtCommit, reportLate } from '../../db/lateFields';
 import type { Handler } from '../../module';
 import { refuse } from '../../refusal';
 import { rememberContact } from '../accounts/profile';
 import { tellWaitingForEvent } from '../waitlist/notifyWaiting';
-import { presentEvent, readEvent, visibleEvent, type EventRecord } from './eventRecord';
+import { presentEvent, visibleEvent, type EventRecord } from './eventRecord';
 
 // The event's row is the one that a crowd fights over, so it is touched last, by one statement that
 // holds every guard. An account writes one thing at a time, so its entry cannot change meanwhile.
@@ -37,8 +38,11 @@ const takeListPlace = compileOnce(
       .with('doneWaiting', (query) =>
         query.deleteFrom('waitlistEntries').where((eb) => eb.and({ eventId, userId })),
       )
-      .selectFrom('joined')
-      .selectAll(),
+      .selectNoFrom(
+        reportLate(
+          sql`(select json_build_object('capacity', capacity, 'confirmedCount', confirmed_count) from joined)`,
+        ),
+      ),
 );
 
 function obstacleToJoining({ now }: Context, event: EventRecord) {
@@ -64,11 +68,8 @@ export const joinList: Handler<Endpoints['joinList']> = async (ctx, { id, ...con
   const obstacle = obstacleToJoining(ctx, event);
   if (obstacle) refuse(obstacle);
 
-  const answer = presentEvent(ctx, { ...event, myEntry });
-  const join = takeListPlace(db, id, user.id, myEntry.fullName, myEntry.phone, now);
-  const [joined] = (await db.executeQuery(join)).rows;
-  if (!joined) refuse(obstacleToJoining(ctx, await readEvent(ctx, id)) ?? 'LIST_FULL');
-  return Object.assign(answer, joined);
+  const guard = takeListPlace(db, id, user.id, myEntry.fullName, myEntry.phone, now);
+  return completeAtCommit(db, presentEvent(ctx, { ...event, myEntry }), guard);
 };
 
 export const leaveList: Handler<Endpoints['leaveList']> = async (ctx, { id }) => {

@@ -73,7 +73,7 @@ export const readings = {
     await expectItems(guest.listFavourites(), [card]);
   },
 
-  async '010_refusals'({ owner }) {
+  async '010_guards_at_commit'({ owner }) {
     const table = { id, source: 'phone', slot: '20:00', partySize: 2, fullName: 'Seu Nilo' };
     const bookInClosedSlot = () => outcome(owner.createBooking({ ...table, date: '2027-03-13' }));
     expect([await bookInClosedSlot(), await bookInClosedSlot()]).toEqual(['ok', 'SLOT_FULL']);
