@@ -11,11 +11,13 @@ import { shareTrips } from './sharedTrips';
 /** One with `onRowLater` is not waited for. */
 export type DeferrableQuery = Statement & { onRowLater?(row: unknown): void };
 
-const command = (sql: string): Statement => ({ sql, parameters: [] });
+const BEGIN: Statement = { sql: 'begin', parameters: [] };
+const COMMIT: Statement = { sql: 'commit', parameters: [] };
+const ROLLBACK: Statement = { sql: 'rollback', parameters: [] };
 
 /** Takes a connection when it first needs an answer. Until then, statements wait to travel together. */
 class Transaction {
-  readonly waiting: DeferrableQuery[] = [command('begin')];
+  readonly waiting: DeferrableQuery[] = [BEGIN];
   #client?: pg.PoolClient;
   #isOpen = false;
 
@@ -25,24 +27,24 @@ class Transaction {
     this.#client ??= await this.pool.connect();
     this.#isOpen = true;
     const deferred = this.waiting.splice(0);
-    const outcomes = await Promise.all(sendTogether(this.#client, [...deferred, statement]));
-    deferred.forEach(
-      ({ onRowLater }, index) => onRowLater && outcomes[index]?.rows.forEach(onRowLater),
-    );
-    return outcomes.at(-1)!;
+    const sent = sendTogether(this.#client, [...deferred, statement]);
+    const last = (await Promise.allSettled(sent)).at(-1);
+    if (last?.status === 'fulfilled') this.#isOpen = statement !== COMMIT && statement !== ROLLBACK;
+
+    for (const [index, { onRowLater }] of deferred.entries())
+      for (const row of (await sent[index]!).rows) onRowLater?.(row);
+    return sent.at(-1)!;
   }
 
   async commit() {
-    const outcome = await this.run(command('commit'));
-    this.#isOpen = false;
+    const { command } = await this.run(COMMIT);
     // How PostgreSQL answers when an earlier statement failed and its error was swallowed.
-    if (outcome.command === 'ROLLBACK') throw new AbortedTransactionError();
+    if (command === 'ROLLBACK') throw new AbortedTransactionError();
   }
 
   async rollBack() {
     this.waiting.length = 0;
-    if (this.#isOpen) await this.run(command('rollback'));
-    this.#isOpen = false;
+    if (this.#isOpen) await this.run(ROLLBACK);
   }
 
   /** A connection whose transaction could not be ended is closed rather than lent again. */
