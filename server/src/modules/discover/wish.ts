@@ -6,11 +6,12 @@ import {
   MINUTE_MS,
   minutesIntoServiceDay,
   serviceDayOf,
-  type SlotLoad,
 } from '@partiu/contract';
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import { serviceDayAt, toLocal } from '../../venueTime';
+import { readLoads } from '../reservations/slotLoads';
 import { planColumns, slotsOf } from '../reservations/slots';
 import { cardColumn } from './card';
 import { allOf, opaque, type Filter } from './filter';
@@ -67,18 +68,18 @@ export function narrowTo(
     : { indexed: [...indexed, ...bySize, ...byClock], conditions };
 }
 
-const readPlans = ({ db }: Context, candidates: Ranked[], table?: Table) =>
-  db
+function readPlans(ctx: Context, candidates: Ranked[], table?: Table) {
+  const ofDay = readLoads(ctx, sql.ref<string>('venues.id')).where(
+    'date',
+    '=',
+    table?.date ?? null,
+  );
+  return ctx.db
     .selectFrom('venues')
-    .select(['id', cardColumn, ...planColumns])
-    .select(
-      sql<SlotLoad[] | null>`(
-        select json_agg(json_build_object('slot', slot, 'booked', booked, 'closed', closed))
-        from slot_loads where venue_id = venues.id and date = ${table?.date ?? null}
-      )`.as('loads'),
-    )
+    .select(['id', cardColumn, ...planColumns, jsonArrayFrom(ofDay).as('loads')])
     .where(sql<boolean>`listed and id = any(${candidates.map(({ id }) => id)})`)
     .execute();
+}
 
 type Plan = Awaited<ReturnType<typeof readPlans>>[number];
 
@@ -86,7 +87,7 @@ function freeSlotsAround({ date, time }: Table, venue: Plan, now: Date) {
   if (!isBookableDate(date, serviceDayAt(now, venue.timeZone))) return [];
   const gap = (slot: string) => Math.abs(minutesIntoServiceDay(slot) - minutesIntoServiceDay(time));
   const slots = venue.slots.filter((slot) => gap(slot) <= AROUND_MINUTES);
-  return slotsOf({ ...venue, slots }, date, venue.loads ?? [], now)
+  return slotsOf({ ...venue, slots }, date, venue.loads, now)
     .flatMap(({ slot, available }) => (available ? [slot] : []))
     .sort((a, b) => gap(a) - gap(b))
     .slice(0, SLOTS_ON_CARD)

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context';
 import { sendWithNext } from '../../db/transaction';
 
@@ -8,7 +8,7 @@ export interface SlotKey {
   slot: string;
 }
 
-export const readLoads = ({ db }: Context, venueId: string) =>
+export const readLoads = ({ db }: Context, venueId: string | Expression<string>) =>
   db
     .selectFrom('slotLoads')
     .select(['date', 'slot', 'booked', 'closed'])
