@@ -19,34 +19,55 @@ export const migrateQueue = (pgPool: Pool, log: Logger) =>
       await runMigrations({ pgPool, logger: loggerOver(log) });
     });
 
-/** Works the queue, on connections of its own so that a backlog takes none from requests. */
+async function startRunner(pgPool: Pool, taskList: TaskList, log: Logger) {
+  const runner = await run({
+    pgPool,
+    taskList,
+    concurrency: 4,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    logger: loggerOver(log),
+    // Unbatched, results are written without being awaited, and one that fails ends the process.
+    preset: { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } },
+  });
+  let isSound = true;
+  const trouble = new Promise<{ error: unknown }>((resolve) => {
+    runner.events.once('worker:getJob:error', resolve).once('pool:fatalError', resolve);
+  }).then(({ error }) => {
+    isSound = false;
+    log.error({ err: error }, 'queue interrupted');
+  });
+
+  return {
+    isSound: () => isSound,
+    /** One in trouble may never finish stopping, so it is not waited for. */
+    stop: () =>
+      Promise.race([
+        runner.stop().catch((err) => log.warn({ err }, 'queue did not stop cleanly')),
+        trouble,
+      ]),
+  };
+}
+
+/**
+ * Works the queue, on connections of its own so that a backlog takes none from requests.
+ *
+ * A runner that meets a fault is replaced, since it may not recover: it quits when it cannot record a
+ * result, and takes no job ever after if its first query fails.
+ */
 export function startWorker(databaseUrl: string, taskList: TaskList, log: Logger) {
   const pgPool = openPool(databaseUrl, { ...impatient, max: 4 });
+  let runner: Awaited<ReturnType<typeof startRunner>> | undefined;
 
-  // A runner gives up when it cannot record a result, as in a database outage, so a new one follows it.
-  const stopRunning = repeat(1000, async (stopping) => {
+  const stopReplacing = repeat(5000, async () => {
+    if (runner?.isSound()) return;
     try {
-      const runner = await run({
-        pgPool,
-        taskList,
-        concurrency: 4,
-        noHandleSignals: true,
-        parsedCronItems: [],
-        logger: loggerOver(log),
-        // Unbatched, results are written without being awaited, and one that fails ends the process.
-        preset: { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } },
-      });
-      const stop = () =>
-        void runner.stop().catch((err) => log.warn({ err }, 'queue did not stop cleanly'));
-      if (stopping.aborted) stop();
-      stopping.addEventListener('abort', stop);
-      // One that has given up may never settle its promise, so its successor does not wait for that.
-      const gaveUp = new Promise((resolve) => runner.events.once('pool:fatalError', resolve));
-      await Promise.race([runner.promise, gaveUp.then(stop)]).finally(() =>
-        stopping.removeEventListener('abort', stop),
-      );
+      const successor = await startRunner(pgPool, taskList, log);
+      // Only now that the database answers: a runner stopped as its connection breaks ends the process.
+      await runner?.stop();
+      runner = successor;
     } catch (err) {
-      log.error({ err }, 'queue interrupted');
+      log.error({ err }, 'queue cannot start');
     }
   });
 
@@ -59,7 +80,8 @@ export function startWorker(databaseUrl: string, taskList: TaskList, log: Logger
       `);
     },
     async stop() {
-      await stopRunning();
+      await stopReplacing();
+      await runner?.stop();
       await pgPool.end();
     },
   };

@@ -7,30 +7,18 @@ import { createStage } from '../../../../dev/server/stage';
 import { startProduction } from '../../../support/production';
 import { startSmtpServer } from '../../../support/smtpServer';
 import { createTestDatabase, testSettings } from '../../../support/testServer';
-import { startProxy } from './proxy';
-
-async function socketOf(pool) {
-  const client = await pool.connect();
-  client.release();
-  const { host, port } = client;
-  return host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
-}
+import { proxyDatabase, startProxy } from './proxy';
 
 async function deploy() {
   const [database, smtp] = await Promise.all([createTestDatabase(), startSmtpServer()]);
   const pool = openPool(database.url, { max: 2 });
-  const toDatabase = await startProxy(await socketOf(pool));
+  const toDatabase = await proxyDatabase(pool, database.url);
   const toMail = await startProxy({ host: '127.0.0.1', port: Number(new URL(smtp.url).port) });
-
-  const proxied = new URL(database.url);
-  proxied.host = toDatabase.address;
-  // In the clear, so that the proxy can tell a commit when it sees one.
-  proxied.search = 'sslmode=disable';
 
   const processes = [];
   const addProcess = async () =>
     processes.push(
-      await startProduction({ DATABASE_URL: proxied.href, SMTP_URL: `smtp://${toMail.address}` }),
+      await startProduction({ DATABASE_URL: toDatabase.url, SMTP_URL: `smtp://${toMail.address}` }),
     );
   await addProcess();
 

@@ -68,3 +68,19 @@ export async function startProxy(target: NetConnectOpts) {
     },
   };
 }
+
+/** A proxy to the database that `pool` reaches at `databaseUrl`, with the `url` that leads through it. */
+export async function proxyDatabase(pool, databaseUrl: string) {
+  const client = await pool.connect();
+  client.release();
+  const { host, port } = client;
+  const proxy = await startProxy(
+    host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
+  );
+
+  const url = new URL(databaseUrl);
+  url.host = proxy.address;
+  // In the clear, so that the proxy can tell one answer from another.
+  url.search = 'sslmode=disable';
+  return { ...proxy, url: url.href };
+}
