@@ -53,7 +53,7 @@ test('a wait names its day as a ticket does', async () => {
     await guest.joinWaitlist(table(wish));
   }
   await openApp(server, { as: guest, path: 'reservations' });
-  await see('Today · 00:30 · 2 people');
+  await see('Today · 00:30 (early Sat) · 2 people');
   await see('Tomorrow · 20:00 · 2 people');
   await see('Sun, 7 Mar · 20:00 · 2 people');
 });

@@ -1,4 +1,4 @@
-import { serviceDayOf, weekdayOf } from '@partiu/contract';
+import { isAfterMidnight, serviceDayOf, shiftDate, weekdayOf } from '@partiu/contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -59,6 +59,16 @@ export function formatDay(date: string, today: string) {
   const word = (['yesterday', 'today', 'tomorrow'] as const)[offset + 1];
   return word ? i18n.t(`common.${word}`) : formatDate(date);
 }
+
+/** `23:00`, or `00:30 (early Sat)` on Friday's service day. */
+export const formatTimeOfNight = (date: string, time: string) =>
+  isAfterMidnight(time)
+    ? i18n.t('common.nightOf', { time, weekday: formatDate(shiftDate(date, 1), 'weekday') })
+    : time;
+
+/** `Early on Saturday, 9 January`, for what follows midnight on Friday's service day. */
+export const formatSmallHours = (date: string) =>
+  i18n.t('reservations.form.smallHours', { day: formatDate(shiftDate(date, 1), 'long') });
 
 export const formatOpeningHours = ({ opens, closes }: { opens: string; closes: string }) =>
   `${opens} – ${closes}`;

@@ -1,6 +1,12 @@
-import { dateOf, isAfterMidnight, timeOf, venueToday, type EventSummary } from '@partiu/contract';
+import { timeOf, venueToday, type EventSummary } from '@partiu/contract';
 import { i18n } from '../../i18n';
-import { formatDate, formatDay, formatMoney, formatNumber } from '../../utils/format';
+import {
+  formatDate,
+  formatDay,
+  formatMoney,
+  formatNumber,
+  formatTimeOfNight,
+} from '../../utils/format';
 
 /** Picks a plural, and writes the number with its separators. */
 export const counted = (count: number) => ({ count, number: formatNumber(count) });
@@ -18,12 +24,8 @@ export function priceRange({ priceTiers }: EventSummary) {
 // Not the answer's own `today`, which a copy kept offline can outlive.
 const eventDay = (event: EventSummary, now: Date) => formatDay(event.date, venueToday(event, now));
 
-/** `23:00`, or `00:30 (early Sat)` for a party of Friday night. */
-export function eventTime(event: EventSummary) {
-  const time = timeOf(event.localStartsAt);
-  const weekday = formatDate(dateOf(event.localStartsAt), 'weekday');
-  return isAfterMidnight(time) ? i18n.t('events.nightOf', { time, weekday }) : time;
-}
+export const eventTime = ({ date, localStartsAt }: EventSummary) =>
+  formatTimeOfNight(date, timeOf(localStartsAt));
 
 export const eventWhen = (event: EventSummary, now: Date) =>
   `${eventDay(event, now)} · ${eventTime(event)}`;

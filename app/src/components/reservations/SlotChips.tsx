@@ -1,6 +1,6 @@
-import { isAfterMidnight, shiftDate, type Slot } from '@partiu/contract';
+import { isAfterMidnight, type Slot } from '@partiu/contract';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../utils/format';
+import { formatSmallHours } from '../../utils/format';
 import { Chip, ChipGrid, Icon, Row, Stack, Text } from '../ui';
 
 interface Props {
@@ -38,7 +38,7 @@ export function SlotChips({ date, slots, value, onChange }: Props) {
           <Row>
             <Icon name="moon" size={14} tone="secondary" />
             <Text variant="captionStrong" tone="secondary" flex>
-              {t('reservations.form.smallHours', { day: formatDate(shiftDate(date, 1), 'long') })}
+              {formatSmallHours(date)}
             </Text>
           </Row>
           {grid(smallHours)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { useLeaveWaitlistMutation } from '../../services/api/reservations';
-import { formatDay } from '../../utils/format';
+import { formatDay, formatTimeOfNight } from '../../utils/format';
 import { IconButton, Panel, PanelRow } from '../ui';
 
 function WaitingRow({ entry, today }: { entry: WaitlistEntry; today: string }) {
@@ -13,6 +13,7 @@ function WaitingRow({ entry, today }: { entry: WaitlistEntry; today: string }) {
   const [leaveWaitlist] = useLeaveWaitlistMutation();
   const { id, name, venueId, eventId, date, slot, partySize } = entry;
   const leave = useAction(() => leaveWaitlist({ id }).unwrap());
+  const when = date ? [formatDay(date, today), slot && formatTimeOfNight(date, slot)] : [];
   const what = partySize
     ? t('reservations.people', { count: partySize })
     : t('reservations.waitlist.eventList');
@@ -21,7 +22,7 @@ function WaitingRow({ entry, today }: { entry: WaitlistEntry; today: string }) {
     <PanelRow
       icon="notifications"
       title={name}
-      subtitle={[date && formatDay(date, today), slot, what].filter(Boolean).join(' · ')}
+      subtitle={[...when, what].filter(Boolean).join(' · ')}
       onPress={() =>
         eventId
           ? navigation.navigate('Event', { id: eventId })

@@ -1,7 +1,8 @@
+import { isAfterMidnight } from '@partiu/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
-import { formatDay } from '../../utils/format';
+import { formatDay, formatSmallHours } from '../../utils/format';
 import { OfflineNote } from '../shell/OfflineNote';
 import { Button, Card, Panel, PanelRow, Sheet, Stack, Text } from '../ui';
 import { WaitlistButton } from './WaitlistButton';
@@ -52,6 +53,7 @@ export function WaitlistOffer({ table, slots, today }: Props) {
             <PanelRow
               key={slot}
               title={slot}
+              subtitle={isAfterMidnight(slot) ? formatSmallHours(table.date) : undefined}
               trailing={<WaitlistButton brief size="sm" target={{ ...table, slot }} />}
             />
           ))}

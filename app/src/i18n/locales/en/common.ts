@@ -15,6 +15,7 @@ export const common: typeof portuguese = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  nightOf: '{{time}} (early {{weekday}})',
   now: 'now',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',

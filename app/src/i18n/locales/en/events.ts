@@ -10,7 +10,6 @@ export const events: typeof portuguese = {
   },
   atVenue: 'Upcoming events',
   showMore: 'Show more events',
-  nightOf: '{{time}} (early {{weekday}})',
   free: 'Free',
   priceRange: '{{from}} to {{to}}',
   noPrice: 'No price given',

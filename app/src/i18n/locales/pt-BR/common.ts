@@ -13,6 +13,7 @@ export const common = {
   today: 'Hoje',
   tomorrow: 'Amanhã',
   yesterday: 'Ontem',
+  nightOf: '{{time}} (madrugada de {{weekday}}.)',
   now: 'agora',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h',

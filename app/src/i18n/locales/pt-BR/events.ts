@@ -8,7 +8,6 @@ export const events = {
   },
   atVenue: 'Próximos eventos',
   showMore: 'Ver mais eventos',
-  nightOf: '{{time}} (madrugada de {{weekday}}.)',
   free: 'Grátis',
   priceRange: '{{from}} – {{to}}',
   noPrice: 'Preço não informado',
