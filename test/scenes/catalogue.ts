@@ -29,6 +29,7 @@ const guest: Phone['scenes'] = {
   reserve: 'venues/:boteco/reserve?slot=21:30&partySize=4&date=2027-03-06',
   'table held': 'venues/:tableVenue/reserve?date=:tableDate&slot=21:30',
   'reserve long name': 'venues/:longName/reserve',
+  'full slots': ['venues/:packed/reserve?date=2027-03-06', 'reservations.waitlist.join'],
   tickets: 'reservations',
   'past tickets': 'reservations?when=past',
   ticket: 'reservations/:table',
@@ -127,6 +128,14 @@ export const catalogue: Record<string, Phone> = {
       'my venue': 'manage/venue',
       menu: 'manage/menu',
       events: 'manage/events',
+    },
+  },
+  opening: {
+    heldBy: 'opener',
+    lingers: true,
+    scenes: {
+      door: ['manage/venue', 'venues.publish.action'],
+      published: ['manage/venue', 'venues.publish.action', 'venues.publish.anyway'],
     },
   },
   'signed out': {

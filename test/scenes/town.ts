@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@partiu/contract';
 import { logins } from '../../dev/seed/logins';
-import { aPerson, aVenue, PAULISTA, visit } from '../support/factories';
+import { aPerson, aPlace, aVenue, kmNorthOf, PAULISTA, visit } from '../support/factories';
 import type { TestServer } from '../support/testServer';
 
 /** A Friday evening, whenever the scenes are played. */
@@ -18,6 +18,16 @@ const home = {
   ...PAULISTA,
 } as const;
 
+/** Outside every other scene's list. */
+const FAR = kmNorthOf(PAULISTA, 80);
+
+async function aVenueWithFullSlots(server: TestServer, date: string) {
+  const { id } = await aPlace(server, { name: 'Cantina da Serra', slotCapacity: 1, ...FAR });
+  for (const slot of ['20:00', '00:30'])
+    await (await aPerson(server)).createReservation({ venueId: id, date, slot, partySize: 2 });
+  return id;
+}
+
 /** On a seeded server: the people who hold the phones, and the records that the scenes' links name. */
 export async function meetTown(server: TestServer) {
   // What the seed has just done would otherwise all be "0 min ago".
@@ -27,6 +37,8 @@ export async function meetTown(server: TestServer) {
   const newcomer = await server.signIn('bia@partiu.test', 'Beatriz Nogueira');
   const newOwner = await aPerson(server, 'José Ramos');
   await aVenue(newOwner, { published: false });
+  const opener = await aPerson(server, 'Lia Moura');
+  await aVenue(opener, { name: 'Quintal da Lia', published: false, precision: 'street', ...FAR });
   await guest.createAddress(home);
 
   const venues = await server.db
@@ -60,7 +72,7 @@ export async function meetTown(server: TestServer) {
 
   return {
     server,
-    people: { guest, owner, host, newcomer, newOwner, longNameOwner, reveller },
+    people: { guest, owner, host, newcomer, newOwner, opener, longNameOwner, reveller },
     doors,
     ids: {
       boteco,
@@ -69,6 +81,7 @@ export async function meetTown(server: TestServer) {
       table: table.id,
       tableVenue: table.venueId,
       tableDate: table.date,
+      packed: await aVenueWithFullSlots(server, '2027-03-06'),
       code: await first(guest.listRedemptions()),
       review: (await owner.listReviews({ id: boteco })).items.find(({ reply }) => !reply).id,
       dish: dish.id,
