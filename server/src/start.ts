@@ -34,7 +34,8 @@ export async function startServer({
 }: ServerOptions) {
   await prepareDatabase(databaseUrl, log);
 
-  const pool = openPool(databaseUrl, impatient);
+  // A new connection is slow until it has planned its statements, so a short lull closes none.
+  const pool = openPool(databaseUrl, { ...impatient, idleTimeoutMillis: 120_000 });
   const services: Services = { db: createDb(pool), clock, queue: postgresQueue, settings };
   const http = await buildHttp(services, log);
   const url = await http.listen({ host, port }).catch((error: Error) => {
