@@ -25,6 +25,9 @@ export interface PublicContext extends Context {
   user?: Caller;
 }
 
+/** As much of a context as it takes to build a query for the caller. */
+export type Asker = Pick<Context, 'db' | 'now'> & { user?: Pick<Caller, 'id'> };
+
 export interface UserContext extends Context {
   user: Caller;
 }

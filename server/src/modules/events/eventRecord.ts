@@ -1,12 +1,12 @@
 import { eventPhase, serviceDayOf, startsOpenForCheckIn, type EventDetail } from '@partiu/contract';
 import { sql, type InferResult } from 'kysely';
-import type { Context, PublicContext } from '../../context';
+import type { Asker, Context, PublicContext } from '../../context';
 import { refuse } from '../../refusal';
 import { serviceDayAt, toLocal } from '../../venueTime';
 import { optionalPhotoUrl } from '../photos/photoUrl';
 import { isVisible } from '../venues/access';
 
-const myEntry = ({ user }: PublicContext) =>
+const myEntry = ({ user }: Asker) =>
   sql<EventDetail['myEntry']>`(
     select json_build_object('fullName', mine.full_name, 'phone', mine.phone) from rsvps as mine
     where mine.event_id = events.id and mine.user_id = ${user?.id ?? null}
@@ -15,7 +15,7 @@ const myEntry = ({ user }: PublicContext) =>
 export const isNotOver = ({ now }: Context) =>
   sql<boolean>`events.starts_at >= ${startsOpenForCheckIn(now).earliest}`;
 
-export const selectEvents = (ctx: PublicContext) =>
+export const selectEvents = (ctx: Asker) =>
   ctx.db
     .selectFrom('events')
     .innerJoin('venues', 'venues.id', 'events.venueId')
@@ -31,7 +31,7 @@ export const selectEvents = (ctx: PublicContext) =>
 export type EventRecord = InferResult<ReturnType<typeof selectEvents>>[number];
 
 /** A person on the list keeps seeing the event, whatever becomes of its venue. */
-export const visibleEvent = (ctx: PublicContext, id: string) =>
+export const visibleEvent = (ctx: Asker, id: string) =>
   selectEvents(ctx)
     .where('events.id', '=', id)
     .where((eb) => eb.or([isVisible(ctx), eb(myEntry(ctx), 'is not', null)]));

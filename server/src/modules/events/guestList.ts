@@ -21,6 +21,10 @@ const moveCount = (db: QueryCreator<Tables>, id: string, by: 1 | -1, now: Date) 
     .where('startsAt', '>', now)
     .returning(['id', 'capacity', 'confirmedCount']);
 
+const eventToJoin = compileOnce((db, eventId: string, userId: string, now: Date) =>
+  visibleEvent({ db, now, user: { id: userId } }, eventId).forKeyShare('venues'),
+);
+
 const takeListPlace = compileOnce(
   (db, eventId: string, userId: string, fullName: string | null, phone: string | null, now: Date) =>
     db
@@ -53,7 +57,8 @@ function obstacleToJoining({ now }: Context, event: EventRecord) {
 
 export const joinList: Handler<Endpoints['joinList']> = async (ctx, { id, ...contact }) => {
   const { db, now, user } = ctx;
-  const event = await visibleEvent(ctx, id).forKeyShare('venues').executeTakeFirstOrThrow();
+  const { rows } = await db.executeQuery(eventToJoin(db, id, user.id, now));
+  const event = rows[0] ?? refuse('NOT_FOUND');
   const myEntry = { fullName: null, phone: null, ...event.myEntry, ...contact };
   await rememberContact(ctx, contact);
 

@@ -1,5 +1,6 @@
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { UserContext } from '../../context';
+import { compileOnce } from '../../db/compileOnce';
 import { refuse } from '../../refusal';
 import { idIs } from './conditions';
 import { heldTable, ticketColumns } from './guestView';
@@ -11,21 +12,32 @@ export interface TableRequest extends SlotKey {
   partySize: number;
 }
 
+const venueToBook = compileOnce(
+  (db, venueId: string, date: string, slot: string, userId: string, now: Date) => {
+    const ofSlot = readLoads({ db, now }, venueId)
+      .where('date', '=', date)
+      .where('slot', '=', slot);
+    return db
+      .selectFrom('venues')
+      .select([...ticketColumns, ...planColumns, 'maxParty', 'autoApproveUpTo'])
+      .select([
+        jsonArrayFrom(ofSlot).as('loads'),
+        jsonObjectFrom(heldTable({ db, now }, { userId, venueId, date })).as('held'),
+      ])
+      .where('id', '=', venueId)
+      .where('listed', '=', true)
+      .forKeyShare();
+  },
+);
+
 /** The rules that a guest's request must pass, to book or to wait. Capacity is left to the caller. */
 export async function checkRequest(ctx: UserContext, request: TableRequest) {
   const { venueId, date } = request;
-  const ofSlot = readLoads(ctx, venueId).where('date', '=', date).where('slot', '=', request.slot);
-  const venue = await ctx.db
-    .selectFrom('venues')
-    .select([...ticketColumns, ...planColumns, 'maxParty', 'autoApproveUpTo'])
-    .select([
-      jsonArrayFrom(ofSlot).as('loads'),
-      jsonObjectFrom(heldTable(ctx, { userId: ctx.user.id, venueId, date })).as('held'),
-    ])
-    .where('id', '=', venueId)
-    .where('listed', '=', true)
-    .forKeyShare()
-    .executeTakeFirstOrThrow();
+  const { db, now, user } = ctx;
+  const { rows } = await db.executeQuery(
+    venueToBook(db, venueId, date, request.slot, user.id, now),
+  );
+  const venue = rows[0] ?? refuse('NOT_FOUND');
   checkDate(ctx, venue, date);
 
   const { loads, held } = venue;

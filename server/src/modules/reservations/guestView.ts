@@ -5,7 +5,7 @@ import {
   type Endpoints,
 } from '@partiu/contract';
 import { sql } from 'kysely';
-import type { Context } from '../../context';
+import type { Asker, Context } from '../../context';
 import type { Row } from '../../db/database';
 import { mapPage, pageByTime } from '../../db/paging';
 import type { Handler } from '../../module';
@@ -52,7 +52,7 @@ export const presentTicket = (ctx: Context, ticket: Ticket) => ({
 
 /** The one table that a guest may hold at a venue on a day. */
 export const heldTable = (
-  { db, now }: Context,
+  { db, now }: Asker,
   holder: Pick<Row<'reservations'>, 'userId' | 'venueId' | 'date'>,
 ) =>
   db

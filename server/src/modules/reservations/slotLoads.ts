@@ -1,5 +1,5 @@
 import { sql, type Expression } from 'kysely';
-import type { Context } from '../../context';
+import type { Asker, Context } from '../../context';
 import { sendWithNext } from '../../db/transaction';
 
 export interface SlotKey {
@@ -8,7 +8,7 @@ export interface SlotKey {
   slot: string;
 }
 
-export const readLoads = ({ db }: Context, venueId: string | Expression<string>) =>
+export const readLoads = ({ db }: Asker, venueId: string | Expression<string>) =>
   db
     .selectFrom('slotLoads')
     .select(['date', 'slot', 'booked', 'closed'])

@@ -1,6 +1,6 @@
 import type { Endpoint, VenueRole } from '@partiu/contract';
 import { sql, type RawBuilder } from 'kysely';
-import type { Context, PublicContext } from '../../context';
+import type { Asker, Context, PublicContext } from '../../context';
 import { refuse } from '../../refusal';
 
 const venueIn = (table: string) => (id: string) =>
@@ -23,7 +23,7 @@ const venueOf: Record<string, (id: string) => RawBuilder<unknown>> = {
 };
 
 /** SQL for the caller's role at the venue whose id is in `column`. 'owner' sorts after 'host', so it wins. */
-export const callerRole = ({ user }: PublicContext, column: string) =>
+export const callerRole = ({ user }: Asker, column: string) =>
   sql<VenueRole | null>`(
     select max(role) from venue_roles as roles where roles.venue_id = ${sql.ref(column)} and roles.user_id = ${user?.id ?? null}
   )`;
@@ -41,7 +41,7 @@ export async function requireRole(ctx: PublicContext, { path, access }: Endpoint
 }
 
 /** A condition on `venues`: it is listed, or the caller works there or still holds something there. */
-export function isVisible(ctx: PublicContext) {
+export function isVisible(ctx: Asker) {
   const { user, now } = ctx;
   if (!user) return sql<boolean>`venues.listed`;
   const notOver = sql`starts_at > ${now}::timestamptz - interval '6 hours'`;
