@@ -54,20 +54,3 @@ function queryPreparer({ input }: Endpoint): Preparer {
 /** Brings a request to the form that the endpoint's schema describes: a typed query, or a body. */
 export const inputPreparer = (endpoint: Endpoint) =>
   endpoint.method === 'GET' ? queryPreparer(endpoint) : bodyPreparer(endpoint);
-
-/** Uploads wait their turn on disk, not in memory. Gives a path that lasts until the answer is sent. */
-export async function saveUpload(request: FastifyRequest): Promise<string> {
-  const noFile = () => refuse('INVALID_INPUT', 'Send the picture as the multipart field "file".');
-  if (!request.isMultipart()) noFile();
-  const announcedBytes = Number(request.headers['content-length']);
-  if (announcedBytes > limits.photoBytes + limits.bodyBytes) refuse('TOO_LARGE');
-  try {
-    const { files } = await request.saveRequestFiles();
-    return files[0]?.filepath ?? noFile();
-  } catch (error) {
-    const { statusCode, syscall } = error as { statusCode?: number; syscall?: string };
-    // A full disk is not the sender's fault.
-    if (syscall) throw error;
-    return statusCode === 413 ? refuse('TOO_LARGE') : noFile();
-  }
-}

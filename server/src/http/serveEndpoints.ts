@@ -4,10 +4,11 @@ import type { Caller, Services } from '../context';
 import { modules } from '../modules';
 import { Refusal } from '../refusal';
 import { createGate } from './gate';
-import { ignoreTypeOfEmptyBody, inputPreparer, saveUpload } from './input';
+import { ignoreTypeOfEmptyBody, inputPreparer } from './input';
 import { routeSchema, successStatus } from './openApi';
 import { createLoadLimit } from './overload';
 import { runEndpoint } from './runEndpoint';
+import { withUpload } from './upload';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -44,14 +45,15 @@ export function serveEndpoints(http: FastifyInstance, services: Services): void 
       preValidation: async (request) => prepareInput(request),
       async handler(request, reply) {
         const input = endpoint.input && (endpoint.method === 'GET' ? request.query : request.body);
-        const upload = endpoint.upload && { filePath: await saveUpload(request) };
-        const result = await runEndpoint(services, {
-          endpoint,
-          handler,
-          args: Object.assign({}, input, upload, request.params),
-          user: request.caller,
-          idempotencyKey: request.headers['idempotency-key']?.toString(),
-        });
+        const run = (upload?: { filePath: string }) =>
+          runEndpoint(services, {
+            endpoint,
+            handler,
+            args: Object.assign({}, input, upload, request.params),
+            user: request.caller,
+            idempotencyKey: request.headers['idempotency-key']?.toString(),
+          });
+        const result = await (endpoint.upload ? withUpload(request, run) : run());
         if (result instanceof Refusal) throw result;
         reply.code(successStatus(endpoint)).header('cache-control', 'no-store');
         return reply.send(result);

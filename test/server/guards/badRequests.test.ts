@@ -1,5 +1,4 @@
 import { endpoints, pathParamNames } from '@partiu/contract';
-import { createLogger } from '@partiu/server/log';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aPerson } from '../../support/factories';
@@ -9,8 +8,7 @@ import { insider, samples } from './samples';
 import { aScene, picture } from './scene';
 import { call, exchange, expectAnswerOrRefusal, expectRefusal, json, multipart } from './wire';
 
-// The multipart library logs each broken upload as an error.
-const server = useServer({ log: createLogger('silent') });
+const server = useServer();
 const names = Object.keys(endpoints);
 
 test('an id that is not one, or names nothing, is not found on any route', async () => {

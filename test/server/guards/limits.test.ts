@@ -1,8 +1,11 @@
 import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { json as readJson } from 'node:stream/consumers';
 import { endpoints, limits } from '@partiu/contract';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { aPerson } from '../../support/factories';
 import { useServer } from '../../support/useServer';
 import { bare, fieldsOf } from './inputs';
@@ -62,6 +65,28 @@ test.each([
     expect(verdict(await call(server, guests[0], 'uploadPhoto', picture))).toBe('ok');
   },
 );
+
+test('an upload leaves nothing on disk, whether it is abandoned, refused or taken', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'partiu-test-'));
+  vi.stubEnv('TMPDIR', folder);
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    return rm(folder, { recursive: true });
+  });
+  const guest = await aPerson(server);
+
+  const { sending, answer } = announce(guest, '/photos', MULTIPART, 1_000_000);
+  sending.write('--cut\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+  sending.write(Buffer.alloc(500_000));
+  await expect.poll(() => readdir(folder)).toHaveLength(1);
+  sending.destroy();
+  await expect(answer).rejects.toThrow();
+  await expect.poll(() => readdir(folder)).toEqual([]);
+
+  const upload = async (file) => verdict(await call(server, guest, 'uploadPhoto', file));
+  expect([await upload('no picture'), await upload(picture)]).toEqual(['PHOTO_UNREADABLE', 'ok']);
+  expect(await readdir(folder)).toEqual([]);
+});
 
 test('an address and headers past 16 KB are refused like anything else', async () => {
   expect(verdict(await call(server, {}, 'suggestCities', { q: 'a'.repeat(17_000) }))).toBe(
