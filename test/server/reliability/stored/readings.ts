@@ -73,9 +73,19 @@ export const readings = {
     await expectItems(guest.listFavourites(), [card]);
   },
 
-  async '010_guards_at_commit'({ owner }) {
+  async '010_refusals'({ owner }) {
     const table = { id, source: 'phone', slot: '20:00', partySize: 2, fullName: 'Seu Nilo' };
     const bookInClosedSlot = () => outcome(owner.createBooking({ ...table, date: '2027-03-13' }));
     expect([await bookInClosedSlot(), await bookInClosedSlot()]).toEqual(['ok', 'SLOT_FULL']);
+  },
+
+  async '011_guards_at_commit'({ guest }) {
+    const keyed = guest.via({
+      headers: { authorization: 'Bearer guest-token', 'idempotency-key': 'forro' },
+    });
+    const join = () => keyed.joinList({ id: '00000000-0000-7000-8000-000000000029' });
+    const first = await join();
+    expect(first).toMatchObject({ capacity: 30, confirmedCount: 1, going: true });
+    expect(await join()).toEqual(first);
   },
 };

@@ -1,10 +1,3 @@
--- Fails the transaction with one of the API's codes, so that a guard can be sent together with the commit.
-create function refuse(code text) returns boolean language plpgsql as $$
-begin
-  raise using errcode = 'PT001', message = code;
-end
-$$;
-
 -- For a guard that cannot tell which rule now fails. The server runs the write again, and its checks say.
 create function start_over() returns text language plpgsql as $$
 begin
